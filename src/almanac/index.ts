@@ -1,0 +1,2 @@
+export { moonStateAt } from './moonState';
+export { nextPhaseEvents } from './phaseEvents';

@@ -1,0 +1,46 @@
+import type { PhaseEvent } from '@/types/moon';
+import { MS_PER_DAY } from './days';
+import { checkedMs, END_INSTANT_MS, isoStringAt, julianDayAt, msAtJulianDay } from './instants';
+import { EVENT_KINDS } from './phaseNames';
+import { eventJulianDay, nearestQuarter, placeInLunation, ROUGH_ERROR_DAYS } from './phaseSeries';
+
+const NAMING_WINDOW_DAYS = 1;
+
+function eventMs(quarter: number): number {
+    return msAtJulianDay(eventJulianDay(quarter, 'exact'));
+}
+
+export function eventOfQuarter(quarter: number): PhaseEvent {
+    return {
+        kind: EVENT_KINDS[placeInLunation(quarter)],
+        instantUtc: isoStringAt(eventMs(quarter)),
+    };
+}
+
+/** The quarter whose event lies within a day of `ms` and so names the phase, if there is one. */
+export function namingQuarterAt(ms: number): number | null {
+    const julianDay = julianDayAt(ms);
+    const quarter = nearestQuarter(julianDay);
+    const pastWindow = Math.abs(julianDay - eventJulianDay(quarter, 'rough')) - NAMING_WINDOW_DAYS;
+    // Only near the window's edge can the small terms change the answer.
+    const isInWindow =
+        Math.abs(pastWindow) > ROUGH_ERROR_DAYS
+            ? pastWindow < 0
+            : Math.abs(ms - eventMs(quarter)) <= NAMING_WINDOW_DAYS * MS_PER_DAY;
+    return isInWindow ? quarter : null;
+}
+
+/** The first `count` principal phases strictly after an instant, in time order. */
+export function nextPhaseEvents(after: Date, count: number): PhaseEvent[] {
+    const afterMs = checkedMs(after, 'after');
+    if (!Number.isInteger(count) || count < 0) {
+        throw new RangeError(`count must be a whole number, 0 or more, but is ${String(count)}`);
+    }
+    // No event strays half a quarter from its average time, so the next is this one or the one after.
+    const nearest = nearestQuarter(julianDayAt(afterMs));
+    const first = eventMs(nearest) > afterMs ? nearest : nearest + 1;
+    if (first + count > nearestQuarter(julianDayAt(END_INSTANT_MS))) {
+        throw new RangeError(`count of ${count} runs past the year 9999`);
+    }
+    return Array.from({ length: count }, (_, index) => eventOfQuarter(first + index));
+}

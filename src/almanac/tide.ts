@@ -1,0 +1,38 @@
+import type { TideBand, TideTrend } from '@/types/moon';
+
+export const COEFFICIENT_MIN = 40;
+export const COEFFICIENT_MAX = 120;
+const COEFFICIENT_SPAN = COEFFICIENT_MAX - COEFFICIENT_MIN;
+
+const PERIGEE_JULIAN_DAY = 2451562.2;
+const ANOMALISTIC_MONTH_DAYS = 27.55455;
+const TURN = 2 * Math.PI;
+
+/** Both parts lie in 0..1 and their weights add to 1, so the result never leaves the scale. */
+export function unroundedCoefficient(julianDay: number, cosPhaseAngle: number): number {
+    const alignment = Math.abs(cosPhaseAngle);
+    const nearness =
+        (1 + Math.cos((TURN * (julianDay - PERIGEE_JULIAN_DAY)) / ANOMALISTIC_MONTH_DAYS)) / 2;
+    return COEFFICIENT_MIN + COEFFICIENT_SPAN * (0.7 * alignment + 0.3 * nearness);
+}
+
+/** Takes the rounded coefficient, so that the word always matches the number beside it. */
+export function bandOf(coefficient: number): TideBand {
+    return coefficient < 70 ? 'Neap' : coefficient > 95 ? 'Spring' : 'Moderate';
+}
+
+/** Takes the unrounded coefficients of three days running. */
+export function trendOf(before: number, current: number, after: number): TideTrend {
+    if (current > before && current > after) {
+        return 'Peak';
+    }
+    if (current < before && current < after) {
+        return 'Low';
+    }
+    return after > before ? 'Building' : 'Easing';
+}
+
+/** Where a coefficient lies on its scale, from 0 to 1. */
+export function shareOfScale(coefficient: number): number {
+    return (coefficient - COEFFICIENT_MIN) / COEFFICIENT_SPAN;
+}

@@ -1,0 +1,34 @@
+export type PhaseName =
+    | 'New Moon'
+    | 'Waxing Crescent'
+    | 'First Quarter'
+    | 'Waxing Gibbous'
+    | 'Full Moon'
+    | 'Waning Gibbous'
+    | 'Last Quarter'
+    | 'Waning Crescent';
+
+export type TideBand = 'Neap' | 'Moderate' | 'Spring';
+
+export type TideTrend = 'Building' | 'Peak' | 'Easing' | 'Low';
+
+export type Hemisphere = 'Northern' | 'Southern';
+
+export interface MoonState {
+    instantUtc: string;
+    ageDays: number;
+    /** 0 at new moon, 180 at full. */
+    phaseAngleDeg: number;
+    illuminationPct: number;
+    phaseName: PhaseName;
+    waxing: boolean;
+    coefficient: number;
+    band: TideBand;
+}
+
+export type PhaseEventKind = 'New' | 'FirstQuarter' | 'Full' | 'LastQuarter';
+
+export interface PhaseEvent {
+    kind: PhaseEventKind;
+    instantUtc: string;
+}
