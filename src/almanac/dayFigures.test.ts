@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { WORKED_DAYS } from '@test/cases';
 import { bandFor, byFormula, DAY_MS, enginePercent, epochDay } from '@test/oracle';
 import { moonStateAt, nextPhaseEvents } from '.';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { byFormula, DAY_MS, engineEvents, everyNoon, RANGE_END, RANGE_START } from '@test/oracle';
 import { moonStateAt, nextPhaseEvents } from '.';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY_MS, engineEvents, RANGE_END, RANGE_START } from '@test/oracle';
 import { nextPhaseEvents } from '.';
 import { eventJulianDay, nearestQuarter, ROUGH_ERROR_DAYS } from './phaseSeries';
