@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.lunartide.almanac';
+const SCREEN_COLOR = '#1E1E1E';
 
 // A development build has to reach the bundler; any other build has no network.
 const allowsNetwork = process.env.ALMANAC_DEV_NETWORK === '1';
@@ -10,9 +11,21 @@ const config: ExpoConfig = {
     slug: 'lunar-tide-almanac',
     version: '1.0.0',
     orientation: 'portrait',
-    ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+    icon: './assets/icons/icon.png',
+    backgroundColor: SCREEN_COLOR,
+    ios: {
+        bundleIdentifier: APPLICATION_ID,
+        supportsTablet: true,
+        userInterfaceStyle: 'dark',
+        // Lets month and weekday names follow the device, though the app itself has one language.
+        infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
     android: {
         package: APPLICATION_ID,
+        adaptiveIcon: {
+            foregroundImage: './assets/icons/android-adaptive-icon.png',
+            backgroundColor: SCREEN_COLOR,
+        },
         allowBackup: false,
         permissions: ['android.permission.VIBRATE'],
         // Expo's template and expo-file-system ask for these.
@@ -23,6 +36,17 @@ const config: ExpoConfig = {
             ...(allowsNetwork ? [] : ['android.permission.INTERNET']),
         ],
     },
+    web: { favicon: './assets/icons/favicon.png', themeColor: SCREEN_COLOR },
+    plugins: [
+        [
+            'expo-splash-screen',
+            {
+                image: './assets/splash/splash-icon.png',
+                imageWidth: 160,
+                backgroundColor: SCREEN_COLOR,
+            },
+        ],
+    ],
 };
 
 export default config;

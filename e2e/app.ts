@@ -1,0 +1,148 @@
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
+
+interface Launch {
+    now?: string;
+    latitudeDeg?: number;
+    quizBest?: number | null;
+    /** The settings file's text, in place of a valid record. */
+    settingsText?: string;
+}
+
+export interface Point {
+    x: number;
+    y: number;
+}
+
+/** The app as a person meets it. */
+export class App {
+    constructor(readonly page: Page) {}
+
+    async launch({ now = '2027-01-06T09:30Z', settingsText, ...settings }: Launch = {}) {
+        const record = { latitudeDeg: 0, quizBest: null, ...settings, schemaVersion: 1 };
+        const text = settingsText ?? (Object.keys(settings).length ? JSON.stringify(record) : null);
+        if (text !== null) {
+            // Any file of the app's gives access to its storage without starting it.
+            await this.page.goto('/metadata.json');
+            await this.page.evaluate((value) => localStorage.setItem('settings.json', value), text);
+        }
+        await this.setClock(now);
+        await this.page.goto('/');
+        await expect(this.id('today-name')).toBeVisible();
+    }
+
+    setClock = (now: string) => this.page.clock.setFixedTime(new Date(now));
+    id = (testId: string) => this.page.getByTestId(testId);
+    button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
+    text = (text: string) => this.page.getByText(text, { exact: true }).filter({ visible: true });
+    goTo = (name: string) => this.page.getByRole('tab', { name, exact: true }).click();
+    cell = (date: string) => this.id(`day-${date}`);
+    cells = () => this.page.getByTestId(/^day-\d{4}/);
+    eventRows = () => this.page.getByRole('main').getByTestId('event-row');
+    field = (name: string) => this.page.getByLabel(name, { exact: true });
+
+    get card() {
+        return this.id('day-card');
+    }
+
+    get heading() {
+        return this.page.getByRole('main').getByRole('heading', { level: 1 });
+    }
+
+    storedSettings = () =>
+        this.page.evaluate(() => JSON.parse(localStorage.getItem('settings.json') ?? 'null'));
+
+    /** Launches in the middle of the date's month, and opens its card. */
+    async launchAtCard(date: string, launch: Launch = {}) {
+        await this.launch({ now: `${date.slice(0, 8)}14T12:00Z`, ...launch });
+        await this.goTo('Calendar');
+        await this.openCard(date);
+    }
+
+    async openCard(date: string) {
+        await this.cell(date).click();
+        await this.cardAtRest();
+    }
+
+    async cardAtRest() {
+        await expect(this.card).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
+        await expect(this.id('tap-shield')).toHaveCount(0);
+    }
+
+    async expectCardOn(date: string) {
+        await expect(this.cell(date)).toHaveAttribute('aria-label', /selected$/);
+        const [year, , day] = date.split('-').map(Number);
+        await expect(this.id('day-card-date')).toHaveText(new RegExp(` ${day} .+ ${year}$`));
+    }
+
+    async expectCardClosed() {
+        await expect(this.page.getByRole('dialog')).toHaveCount(0);
+        await expect(this.card).toHaveCount(0);
+    }
+
+    /** Real touch events, so that the browser's own scrolling takes part. */
+    async drag(
+        from: Point,
+        by: Point,
+        { ms = 500, steps = 10, beforeRelease = async () => {} } = {},
+    ) {
+        const session = await this.page.context().newCDPSession(this.page);
+        const start = Date.now();
+        const touch = async (type: 'touchStart' | 'touchMove' | 'touchEnd', share: number) => {
+            const point = { x: from.x + by.x * share, y: from.y + by.y * share };
+            const touchPoints = type === 'touchEnd' ? [] : [point];
+            // Given times set the speed, however busy the machine is.
+            const timestamp = (start + ms * share) / 1000;
+            await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+        };
+        await touch('touchStart', 0);
+        for (let step = 1; step <= steps; step++) {
+            await touch('touchMove', step / steps);
+        }
+        await beforeRelease();
+        await touch('touchEnd', 1);
+        await session.detach();
+    }
+
+    /** A browser has no system text size, so this doubles every text, now and as it appears. */
+    doubleText() {
+        return this.page.evaluate(() => {
+            const doubled = new WeakSet<Element>();
+            const enlarge = () => {
+                const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input')];
+                for (const text of texts.filter((each) => !doubled.has(each))) {
+                    const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
+                    // Icons do not follow the text size on a phone either.
+                    if (!text.textContent && text.tagName !== 'INPUT') continue;
+                    doubled.add(text);
+                    if (/ionicons/i.test(fontFamily)) continue;
+                    text.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+                    if (lineHeight !== 'normal')
+                        text.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+                }
+            };
+            enlarge();
+            new MutationObserver(enlarge).observe(document.body, {
+                childList: true,
+                subtree: true,
+            });
+        });
+    }
+}
+
+export async function centreOf(locator: Locator): Promise<Point> {
+    const { x, y, width, height } = (await locator.boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** Every test also fails on an uncaught or logged error. */
+export const test = base.extend<{ app: App }>({
+    app: async ({ page }, run) => {
+        const errors: string[] = [];
+        page.on('pageerror', (error) => errors.push(error.message));
+        page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+        await run(new App(page));
+        expect(errors).toEqual([]);
+    },
+});
+
+export { expect };

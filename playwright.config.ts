@@ -1,0 +1,35 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { defineConfig } from '@playwright/test';
+
+const port = Number(process.env.ALMANAC_TEST_PORT ?? 4817);
+
+// Without either, Playwright uses the browser from `npx playwright install chromium`.
+const executablePath =
+    process.env.CHROMIUM_PATH ??
+    (process.env.PATH ?? '')
+        .split(path.delimiter)
+        .map((folder) => path.join(folder, 'chromium'))
+        .find(existsSync);
+
+export default defineConfig({
+    fullyParallel: true,
+    forbidOnly: Boolean(process.env.CI),
+    reporter: process.env.CI ? 'dot' : 'list',
+    timeout: 90_000,
+    expect: { timeout: 10_000 },
+    use: {
+        baseURL: `http://127.0.0.1:${port}`,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-GB',
+        timezoneId: 'UTC',
+        hasTouch: true,
+        launchOptions: { executablePath, args: ['--disable-quic'] },
+    },
+    webServer: { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
+    projects: [
+        { name: 'checks', testDir: 'e2e' },
+        { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+        { name: 'artwork', testDir: 'scripts', testMatch: 'artwork.ts' },
+    ],
+});

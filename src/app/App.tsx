@@ -1,0 +1,35 @@
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import CrashScreen from '@/components/CrashScreen/CrashScreen';
+import Toast from '@/components/Toast/Toast';
+import { loadSettings, useSettings } from '@/stores/settings';
+import { colors, layout } from '@/tokens';
+import Tabs from './Tabs';
+
+export default function App(): ReactElement {
+    const isLoaded = useSettings((state) => state.isLoaded);
+
+    useEffect(() => void loadSettings(), []);
+    useEffect(() => {
+        if (isLoaded) {
+            SplashScreen.hide();
+        }
+    }, [isLoaded]);
+
+    return (
+        <View style={[layout.root, { backgroundColor: colors.screen }]}>
+            <StatusBar style="light" />
+            <SafeAreaProvider>
+                {/* No disc is drawn before the latitude is known. */}
+                <ErrorBoundary FallbackComponent={CrashScreen}>
+                    {isLoaded && <Tabs />}
+                </ErrorBoundary>
+                <Toast />
+            </SafeAreaProvider>
+        </View>
+    );
+}

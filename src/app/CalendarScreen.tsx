@@ -1,0 +1,65 @@
+import { type ReactElement, useRef } from 'react';
+import type { View } from 'react-native';
+import { localDayOf } from '@/almanac/days';
+import { canStepMonth, selectedDayOf } from '@/almanac/months';
+import DayCard from '@/components/DayCard/DayCard';
+import MonthGrid from '@/components/MonthGrid/MonthGrid';
+import RoundButton from '@/components/RoundButton/RoundButton';
+import Screen from '@/components/Screen/Screen';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useNow } from '@/hooks/useNow';
+import { moveFocusTo } from '@/services/focus';
+import { useHemisphere } from '@/stores/settings';
+import { monthText } from '@/text/dates';
+
+export default function CalendarScreen(): ReactElement {
+    const today = localDayOf(useNow());
+    const hemisphere = useHemisphere();
+    const { view, ...calendar } = useCalendar(today);
+    const selectedDay = selectedDayOf(view);
+    const selectedCellRef = useRef<View>(null);
+
+    return (
+        <>
+            <Screen
+                title={monthText(view)}
+                actions={
+                    <>
+                        <RoundButton
+                            icon="chevron-back"
+                            label="Previous month"
+                            disabled={!canStepMonth(view, -1)}
+                            onPress={() => calendar.changeMonth(-1)}
+                        />
+                        <RoundButton
+                            icon="chevron-forward"
+                            label="Next month"
+                            disabled={!canStepMonth(view, 1)}
+                            onPress={() => calendar.changeMonth(1)}
+                        />
+                    </>
+                }
+            >
+                <MonthGrid
+                    view={view}
+                    today={today}
+                    hemisphere={hemisphere}
+                    selectedCellRef={selectedCellRef}
+                    onOpen={calendar.openDay}
+                />
+            </Screen>
+            {selectedDay !== null && (
+                <DayCard
+                    day={selectedDay}
+                    hemisphere={hemisphere}
+                    isOpen={calendar.isCardOpen}
+                    openedAt={calendar.openedAt}
+                    onChoose={calendar.chooseDay}
+                    onStep={calendar.stepDay}
+                    onClose={calendar.closeCard}
+                    onHidden={() => moveFocusTo(selectedCellRef.current)}
+                />
+            )}
+        </>
+    );
+}

@@ -1,0 +1,28 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
+import QuizPlay from '@/components/QuizPlay/QuizPlay';
+import QuizResult from '@/components/QuizResult/QuizResult';
+import QuizStart from '@/components/QuizStart/QuizStart';
+import { dismissResult, useQuiz } from '@/stores/quiz';
+import { spokenOutcome } from '@/text/quiz';
+
+export default function QuizScreen(): ReactElement {
+    const { session, beatBest } = useQuiz();
+
+    // On leaving, not on coming back: a result that arrived while away has not been seen yet.
+    useFocusEffect(useCallback(() => dismissResult, []));
+
+    return (
+        <>
+            {session.state === 'idle' ? (
+                <QuizStart />
+            ) : session.state === 'finished' ? (
+                <QuizResult score={session.score} beatBest={beatBest} />
+            ) : (
+                <QuizPlay session={session} />
+            )}
+            <ChangeAnnouncer message={spokenOutcome(session)} />
+        </>
+    );
+}

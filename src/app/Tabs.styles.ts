@@ -1,0 +1,14 @@
+import { Platform, StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+    bar: { borderTopWidth: 0, elevation: 0 },
+    // Tabs are equal until large text makes a name need more than its quarter.
+    item: { flex: undefined, flexGrow: 1, justifyContent: 'center' },
+    label: {
+        minWidth: 52,
+        marginHorizontal: -5,
+        fontSize: 12,
+        // In a browser the navigation theme names a different font from all other text.
+        ...Platform.select({ web: { fontFamily: 'System' } }),
+    },
+});

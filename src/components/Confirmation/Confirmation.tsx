@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { ScrollView, Text, View } from 'react-native';
+import Backdrop from '@/components/Backdrop/Backdrop';
+import ModalLayer from '@/components/ModalLayer/ModalLayer';
+import PillButton from '@/components/PillButton/PillButton';
+import { typography } from '@/tokens';
+import { styles } from './Confirmation.styles';
+
+interface ConfirmationProps {
+    visible: boolean;
+    question: string;
+    consequence: string;
+    confirmText: string;
+    onConfirm: () => void;
+    /** Called for either answer, before `onConfirm`. */
+    onClose: () => void;
+}
+
+/** Our own dialog, since `Alert.alert` does nothing in a browser. */
+export default function Confirmation({
+    visible,
+    question,
+    consequence,
+    confirmText,
+    onConfirm,
+    onClose,
+}: ConfirmationProps): ReactElement {
+    function confirm(): void {
+        onClose();
+        onConfirm();
+    }
+
+    return (
+        <ModalLayer visible={visible} label={question} onRequestClose={onClose}>
+            <View style={styles.window}>
+                <Backdrop onPress={onClose} />
+                <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+                    <Text role="heading" style={typography.title}>
+                        {question}
+                    </Text>
+                    <Text style={typography.body}>{consequence}</Text>
+                    {/* The safe answer is first, and so has the focus. */}
+                    <View style={styles.buttons}>
+                        <PillButton quiet text="Cancel" onPress={onClose} />
+                        <PillButton text={confirmText} onPress={confirm} />
+                    </View>
+                </ScrollView>
+            </View>
+        </ModalLayer>
+    );
+}

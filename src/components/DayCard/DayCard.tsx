@@ -1,0 +1,80 @@
+import { type ReactElement, useRef } from 'react';
+import { View } from 'react-native';
+import { dayFiguresFor } from '@/almanac/dayFigures';
+import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
+import DayEvent from '@/components/DayEvent/DayEvent';
+import DayPager from '@/components/DayPager/DayPager';
+import FoldOut from '@/components/FoldOut/FoldOut';
+import MoonSummary from '@/components/MoonSummary/MoonSummary';
+import NextPeak from '@/components/NextPeak/NextPeak';
+import Sheet from '@/components/Sheet/Sheet';
+import type { TapPoint } from '@/components/TapShield/TapShield';
+import TideStrip from '@/components/TideStrip/TideStrip';
+import TideSummary from '@/components/TideSummary/TideSummary';
+import { moveFocusTo } from '@/services/focus';
+import { spokenDayText } from '@/text/dates';
+import { spokenDaySummary } from '@/text/figures';
+import { layout } from '@/tokens';
+import type { EpochDay } from '@/types/calendar';
+import type { Hemisphere } from '@/types/moon';
+import { EXPLANATION } from './explanation';
+
+interface DayCardProps {
+    day: EpochDay;
+    hemisphere: Hemisphere;
+    isOpen: boolean;
+    openedAt: TapPoint | null;
+    onChoose: (day: EpochDay) => void;
+    onStep: (step: number) => void;
+    onClose: () => void;
+    onHidden: () => void;
+}
+
+/** Shows the whole card with its explanation folded. */
+const CARD_HEIGHT = 680;
+
+export default function DayCard({
+    day,
+    hemisphere,
+    onChoose,
+    onStep,
+    onClose,
+    ...sheet
+}: DayCardProps): ReactElement {
+    const titleRef = useRef<View>(null);
+    const figures = dayFiguresFor(day);
+    return (
+        <Sheet
+            {...sheet}
+            testID="day-card"
+            label={`Moon and tide on ${spokenDayText(day)}`}
+            preferredHeight={CARD_HEIGHT}
+            onShow={() => moveFocusTo(titleRef.current)}
+            onRequestClose={onClose}
+            onSwipe={onStep}
+            header={
+                <>
+                    <DayPager day={day} titleRef={titleRef} onStep={onStep} onClose={onClose} />
+                    <ChangeAnnouncer message={spokenDaySummary(figures)} />
+                </>
+            }
+        >
+            <MoonSummary
+                testID="day-card"
+                moon={figures.moon}
+                hemisphere={hemisphere}
+                notes={[
+                    `${figures.truePercent.toFixed(1)}% from its true position`,
+                    `${hemisphere} Hemisphere view`,
+                ]}
+            />
+            <DayEvent figures={figures} />
+            <View style={layout.card}>
+                <TideSummary testID="day-card" moon={figures.moon} trend={figures.trend} />
+                <TideStrip week={figures.week} chosenDay={day} onChoose={onChoose} />
+                <NextPeak peak={figures.nextPeak} chosenDay={day} onChoose={onChoose} />
+            </View>
+            <FoldOut title="How this is worked out" paragraphs={EXPLANATION} />
+        </Sheet>
+    );
+}

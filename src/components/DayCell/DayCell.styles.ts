@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { colors, spacing } from '@/tokens';
+
+export const styles = StyleSheet.create({
+    // The gap between cells is each one's border, so that it still takes a tap.
+    cell: {
+        flex: 1,
+        alignItems: 'center',
+        gap: spacing.tight,
+        paddingTop: spacing.tight,
+        paddingBottom: 8,
+        borderWidth: 2,
+        borderColor: colors.screen,
+        borderRadius: 12,
+        backgroundColor: colors.card,
+    },
+    today: { borderColor: colors.accent },
+    selected: { backgroundColor: colors.accent },
+    selectedToday: { borderColor: colors.text },
+    selectedNumber: { fontWeight: 'bold', color: colors.onAccent },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import EventRow from '@/components/EventRow/EventRow';
+import { localTimeText } from '@/text/dates';
+import { layout, typography } from '@/tokens';
+import type { DayFigures } from '@/types/calendar';
+import { styles } from './DayEvent.styles';
+
+interface DayEventProps {
+    figures: DayFigures;
+}
+
+export default function DayEvent({
+    figures: { day, event, eventNamesDay },
+}: DayEventProps): ReactElement {
+    return (
+        <View accessible testID="day-card-event" style={[layout.card, styles.card]}>
+            <Text style={typography.note}>{eventNamesDay ? 'Exact moment' : 'Next'}</Text>
+            <EventRow event={event} />
+            <Text style={[typography.note, styles.localTime]}>
+                {localTimeText(event.instantUtc, day)}
+            </Text>
+        </View>
+    );
+}

@@ -1,0 +1,9 @@
+export interface LatitudeSliderProps {
+    /** The saved latitude. */
+    value: number;
+    /** Where the thumb is during a drag, and otherwise null. */
+    draft: number | null;
+    onDrag: (latitudeDeg: number) => void;
+    /** A drag was released, or a key or a screen reader moved the thumb. */
+    onCommit: (latitudeDeg: number) => void;
+}

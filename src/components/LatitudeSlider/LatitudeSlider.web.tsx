@@ -1,0 +1,47 @@
+import { type CSSProperties, type ReactElement, useEffect, useRef } from 'react';
+import { LATITUDE_LIMIT_DEG } from '@/almanac/latitude';
+import { latitudeText } from '@/text/figures';
+import { colors, sizes } from '@/tokens';
+import type { LatitudeSliderProps } from './LatitudeSlider.types';
+
+const SLIDER: CSSProperties = {
+    width: '100%',
+    height: sizes.target,
+    margin: 0,
+    accentColor: colors.accent,
+};
+
+/** The library's web slider takes no arrow keys and tells a screen reader no value. */
+export default function LatitudeSlider({
+    value,
+    draft,
+    onDrag,
+    onCommit,
+}: LatitudeSliderProps): ReactElement {
+    const inputRef = useRef<HTMLInputElement>(null);
+
+    // The browser's own change event marks a release or a key press. React's fires on every move.
+    useEffect(() => {
+        const input = inputRef.current as HTMLInputElement;
+        const commit = (): void => onCommit(input.valueAsNumber);
+        input.addEventListener('change', commit);
+        return () => input.removeEventListener('change', commit);
+    }, [onCommit]);
+
+    return (
+        <input
+            ref={inputRef}
+            type="range"
+            aria-label="Latitude"
+            aria-valuetext={latitudeText(draft ?? value)}
+            min={-LATITUDE_LIMIT_DEG}
+            max={LATITUDE_LIMIT_DEG}
+            step={1}
+            value={draft ?? value}
+            onChange={({ nativeEvent, target }) =>
+                nativeEvent.type === 'input' && onDrag(target.valueAsNumber)
+            }
+            style={SLIDER}
+        />
+    );
+}

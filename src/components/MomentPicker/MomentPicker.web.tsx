@@ -1,0 +1,34 @@
+import type { CSSProperties, ReactElement } from 'react';
+import { localFieldsOf } from '@/almanac/localFields';
+import { colors, radii, sizes, spacing } from '@/tokens';
+import type { MomentPickerProps } from './MomentPicker.types';
+import { pickerOptions } from './pickerOptions';
+
+const FIELD: CSSProperties = {
+    boxSizing: 'border-box',
+    width: '100%',
+    minHeight: sizes.target,
+    padding: `0 ${spacing.gap}px`,
+    border: 0,
+    borderRadius: radii.field,
+    background: colors.card,
+    color: colors.text,
+    // Any smaller, and Safari on a phone zooms in on the field.
+    font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+};
+
+export default function MomentPicker(props: MomentPickerProps): ReactElement {
+    const { part, label, fields, onChange } = props;
+    const { minimumDate, maximumDate } = pickerOptions(props);
+    return (
+        <input
+            type={part}
+            aria-label={label}
+            value={fields[part]}
+            min={minimumDate && localFieldsOf(minimumDate).date}
+            max={maximumDate && localFieldsOf(maximumDate).date}
+            onChange={(event) => onChange(part, event.target.value)}
+            style={FIELD}
+        />
+    );
+}

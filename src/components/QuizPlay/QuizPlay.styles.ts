@@ -1,0 +1,7 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '@/tokens';
+
+export const styles = StyleSheet.create({
+    question: { alignItems: 'center', gap: spacing.gap },
+    progress: { alignSelf: 'stretch' },
+});

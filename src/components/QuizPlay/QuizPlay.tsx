@@ -1,0 +1,74 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
+import { clamp } from '@/almanac/maths';
+import { ROUND_COUNT, standardAngleOf } from '@/almanac/quiz';
+import Confirmation from '@/components/Confirmation/Confirmation';
+import PillButton from '@/components/PillButton/PillButton';
+import QuizOption from '@/components/QuizOption/QuizOption';
+import Screen from '@/components/Screen/Screen';
+import SpokenDisc from '@/components/SpokenDisc/SpokenDisc';
+import { moveFocusTo } from '@/services/focus';
+import { answerRound, endReveal, startQuiz } from '@/stores/quiz';
+import { layout, typography } from '@/tokens';
+import type { QuizSession } from '@/types/quiz';
+import { styles } from './QuizPlay.styles';
+
+interface QuizPlayProps {
+    session: QuizSession;
+}
+
+const REVEAL_MS = 1000;
+
+/** What everything but the disc needs of the window's height. */
+const HEIGHT_AROUND_DISC = 420;
+
+export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
+    const { height } = useWindowDimensions();
+    const [isConfirming, setConfirming] = useState(false);
+    const round = session.rounds[session.current];
+
+    // Locking the buttons takes the focus away, so each round hands it to its question.
+    const questionRef = useRef<View>(null);
+    useEffect(() => moveFocusTo(questionRef.current), [round.options]);
+
+    // The timer belongs to one reveal, so it never fires into a new session or behind the dialog.
+    useEffect(() => {
+        if (session.state === 'revealing' && !isConfirming) {
+            const timer = setTimeout(endReveal, REVEAL_MS);
+            return () => clearTimeout(timer);
+        }
+    }, [session, isConfirming]);
+
+    return (
+        <Screen
+            title="Quiz"
+            actions={<PillButton quiet text="New quiz" onPress={() => setConfirming(true)} />}
+        >
+            <View ref={questionRef} accessible tabIndex={-1} style={styles.question}>
+                <View style={[layout.spread, styles.progress]}>
+                    <Text style={typography.strong}>{`Round ${round.index}/${ROUND_COUNT}`}</Text>
+                    <Text style={typography.body}>{`Score: ${session.score}`}</Text>
+                </View>
+                <SpokenDisc
+                    phaseAngleDeg={standardAngleOf(round.target)}
+                    hemisphere="Northern"
+                    size={Math.round(clamp(height - HEIGHT_AROUND_DISC, 140, 240))}
+                />
+                <Text style={[typography.note, layout.centredText]}>
+                    as seen from the Northern Hemisphere
+                </Text>
+            </View>
+            {round.options.map((name) => (
+                <QuizOption key={name} name={name} round={round} onChoose={answerRound} />
+            ))}
+            <Confirmation
+                visible={isConfirming}
+                question="Start a new quiz?"
+                consequence="This one ends, and its score will not count."
+                confirmText="Start again"
+                onConfirm={startQuiz}
+                onClose={() => setConfirming(false)}
+            />
+        </Screen>
+    );
+}

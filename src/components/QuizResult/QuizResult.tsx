@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { ROUND_COUNT } from '@/almanac/quiz';
+import Notice from '@/components/Notice/Notice';
+import PillButton from '@/components/PillButton/PillButton';
+import Screen from '@/components/Screen/Screen';
+import { startQuiz } from '@/stores/quiz';
+import { typography } from '@/tokens';
+import { styles } from './QuizResult.styles';
+
+interface QuizResultProps {
+    score: number;
+    beatBest: boolean;
+}
+
+export default function QuizResult({ score, beatBest }: QuizResultProps): ReactElement {
+    return (
+        <Screen title="Quiz">
+            <Notice>
+                <Text style={typography.note}>Your score</Text>
+                <Text style={typography.figure}>{`${score}/${ROUND_COUNT}`}</Text>
+                {beatBest && <Text style={[typography.title, styles.newBest]}>New best!</Text>}
+            </Notice>
+            <PillButton text="Play again" onPress={startQuiz} />
+        </Screen>
+    );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from 'react';
+import { Text } from 'react-native';
+import Confirmation from '@/components/Confirmation/Confirmation';
+import Notice from '@/components/Notice/Notice';
+import PillButton from '@/components/PillButton/PillButton';
+import Screen from '@/components/Screen/Screen';
+import { startQuiz } from '@/stores/quiz';
+import { resetBestScore, useSettings } from '@/stores/settings';
+import { bestScoreText } from '@/text/quiz';
+import { layout, typography } from '@/tokens';
+
+export default function QuizStart(): ReactElement {
+    const best = useSettings(({ settings }) => settings.quizBest);
+    const [isConfirming, setConfirming] = useState(false);
+    return (
+        <Screen title="Quiz">
+            <Notice>
+                <Text style={[typography.body, layout.centredText]}>
+                    Name the phase of ten moons.
+                </Text>
+                <Text style={typography.title}>{bestScoreText(best)}</Text>
+            </Notice>
+            <PillButton text="Start" onPress={startQuiz} />
+            <PillButton quiet text="Reset best score" onPress={() => setConfirming(true)} />
+            <Confirmation
+                visible={isConfirming}
+                question="Reset your best score?"
+                consequence="This cannot be undone."
+                confirmText="Reset"
+                onConfirm={resetBestScore}
+                onClose={() => setConfirming(false)}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, Text, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, typography } from '@/tokens';
+import { styles } from './Screen.styles';
+
+interface ScreenProps {
+    title: string;
+    /** Buttons at the right of the header. */
+    actions?: ReactNode;
+    /** With no control inside to move to, a keyboard needs to reach the scrolling area itself. */
+    hasNoControls?: boolean;
+    children: ReactNode;
+}
+
+export default function Screen({
+    title,
+    actions,
+    hasNoControls,
+    children,
+}: ScreenProps): ReactElement {
+    const { top, left, right } = useSafeAreaInsets();
+    return (
+        <View
+            role="main"
+            style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+        >
+            <View style={[layout.column, styles.header]}>
+                <Text role="heading" aria-live="polite" style={[typography.title, styles.title]}>
+                    {title}
+                </Text>
+                <View style={styles.actions}>{actions}</View>
+            </View>
+            <ScrollView
+                tabIndex={hasNoControls ? 0 : undefined}
+                contentContainerStyle={[layout.column, styles.content]}
+            >
+                {children}
+            </ScrollView>
+        </View>
+    );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { colors, radii, spacing } from '@/tokens';
+
+export const styles = StyleSheet.create({
+    window: { flex: 1, justifyContent: 'flex-end' },
+    panel: {
+        flexShrink: 1,
+        overflow: 'hidden',
+        borderTopLeftRadius: radii.pill,
+        borderTopRightRadius: radii.pill,
+        backgroundColor: colors.raised,
+    },
+    header: { paddingHorizontal: spacing.edge, paddingBottom: spacing.gap },
+    handle: {
+        width: 40,
+        height: 4,
+        alignSelf: 'center',
+        marginVertical: 8,
+        borderRadius: 2,
+        backgroundColor: colors.secondaryText,
+    },
+    body: { flex: 1 },
+    // A browser keeps for itself any touch that it may scroll by. These leave it the vertical
+    // ones, and at the top only those that move further down the content.
+    content: { gap: spacing.gap, paddingHorizontal: spacing.edge, touchAction: 'pan-y' },
+    contentAtTop: { touchAction: 'pan-down' },
+});

@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { dateOfDay, weekdayOf } from '@/almanac/days';
+import { shareOfScale } from '@/almanac/tide';
+import Tappable from '@/components/Tappable/Tappable';
+import { weekdayName } from '@/text/dateNames';
+import { spokenTideText } from '@/text/figures';
+import { typography } from '@/tokens';
+import type { EpochDay, TideDay } from '@/types/calendar';
+import { styles } from './TideStripDay.styles';
+
+interface TideStripDayProps extends TideDay {
+    isChosen: boolean;
+    onChoose: (day: EpochDay) => void;
+}
+
+const SHORTEST_BAR = 4;
+const TALLEST_BAR = 44;
+
+export default memo(function TideStripDay({
+    isChosen,
+    onChoose,
+    ...tide
+}: TideStripDayProps): ReactElement {
+    const { day, coefficient, inRange } = tide;
+    const height = SHORTEST_BAR + (TALLEST_BAR - SHORTEST_BAR) * shareOfScale(coefficient);
+    const emphasis = isChosen && styles.chosenText;
+    return (
+        <Tappable
+            aria-label={spokenTideText(tide) + (isChosen ? ', selected' : '')}
+            disabled={!inRange}
+            onPress={() => onChoose(day)}
+            style={[styles.day, isChosen && styles.chosenDay]}
+        >
+            <Text style={[typography.note, { marginTop: TALLEST_BAR - height }, emphasis]}>
+                {coefficient}
+            </Text>
+            <View
+                style={[
+                    styles.bar,
+                    { height },
+                    isChosen && styles.chosenBar,
+                    !inRange && styles.hollowBar,
+                ]}
+            />
+            <Text style={[typography.small, styles.date, emphasis]}>
+                {`${weekdayName(weekdayOf(day), 'short')}\n${dateOfDay(day).day}`}
+            </Text>
+        </Tappable>
+    );
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import Chip from '@/components/Chip/Chip';
+import CoefficientBar from '@/components/CoefficientBar/CoefficientBar';
+import type { IconName } from '@/components/Icon/Icon';
+import { layout, typography } from '@/tokens';
+import type { MoonState, TideTrend } from '@/types/moon';
+import { styles } from './TideSummary.styles';
+
+interface TideSummaryProps {
+    moon: MoonState;
+    trend?: TideTrend;
+    testID: string;
+}
+
+const TREND_ICONS: Record<TideTrend, IconName> = {
+    Building: 'trending-up',
+    Peak: 'caret-up',
+    Easing: 'trending-down',
+    Low: 'caret-down',
+};
+
+/** The coefficient never appears without its caption, so they are one component. */
+export default function TideSummary({
+    moon: { coefficient, band },
+    trend,
+    testID,
+}: TideSummaryProps): ReactElement {
+    return (
+        <View style={styles.summary}>
+            <View>
+                <Text style={typography.note}>Tidal coefficient</Text>
+                <View style={layout.spread}>
+                    <Text testID={`${testID}-coefficient`} style={typography.figure}>
+                        {coefficient}
+                    </Text>
+                    <View accessible testID={`${testID}-chips`} style={styles.chips}>
+                        <Chip text={band} />
+                        {trend && <Chip text={trend} icon={TREND_ICONS[trend]} />}
+                    </View>
+                </View>
+            </View>
+            <CoefficientBar coefficient={coefficient} band={band} />
+            <Text style={typography.note}>Approximate — not an official tide prediction</Text>
+        </View>
+    );
+}

@@ -1,0 +1,69 @@
+import { useMemo, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { selectedDayOf, stepMonth, viewOfDay, viewOfMonth } from '@/almanac/months';
+import type { TapPoint } from '@/components/TapShield/TapShield';
+import type { CalendarView, EpochDay } from '@/types/calendar';
+
+interface CalendarState {
+    /** Null until the user moves, and until then the view follows today's month. */
+    view: CalendarView | null;
+    isCardOpen: boolean;
+    openedAt: TapPoint | null;
+}
+
+/** These keep their identity, so that cells and gestures need not update with each day. */
+interface CardActions {
+    openDay: (day: EpochDay, tap?: GestureResponderEvent) => void;
+    chooseDay: (day: EpochDay) => void;
+    stepDay: (step: number) => void;
+    closeCard: () => void;
+}
+
+interface Calendar extends CalendarState, CardActions {
+    view: CalendarView;
+    changeMonth: (step: number) => void;
+}
+
+export function useCalendar(today: EpochDay): Calendar {
+    const [state, setState] = useState<CalendarState>({
+        view: null,
+        isCardOpen: false,
+        openedAt: null,
+    });
+    const todaysView = viewOfMonth(today);
+
+    const cardActions = useMemo((): CardActions => {
+        // A tap on a card that is already sliding out must not change the day.
+        const moveOpenCard = (move: (from: EpochDay) => EpochDay): void =>
+            setState((current) => {
+                const from = current.view && selectedDayOf(current.view);
+                return current.isCardOpen && from !== null
+                    ? { ...current, view: viewOfDay(move(from)) }
+                    : current;
+            });
+        return {
+            openDay: (day, tap) =>
+                setState({ view: viewOfDay(day), isCardOpen: true, openedAt: pointOf(tap) }),
+            chooseDay: (day) => moveOpenCard(() => day),
+            stepDay: (step) => moveOpenCard((from) => from + step),
+            closeCard: () => setState((current) => ({ ...current, isCardOpen: false })),
+        };
+    }, []);
+
+    return {
+        ...state,
+        ...cardActions,
+        view: state.view ?? todaysView,
+        changeMonth: (step) =>
+            setState(({ view }) => ({
+                view: stepMonth(view ?? todaysView, step),
+                isCardOpen: false,
+                openedAt: null,
+            })),
+    };
+}
+
+/** A press by keyboard or screen reader has no position. */
+function pointOf(tap?: GestureResponderEvent): TapPoint | null {
+    return tap?.nativeEvent?.pageX ? { x: tap.nativeEvent.pageX, y: tap.nativeEvent.pageY } : null;
+}

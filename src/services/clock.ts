@@ -1,0 +1,5 @@
+interface Clock {
+    now(): Date;
+}
+
+export const clock: Clock = { now: () => new Date() };

@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+import { afterReveal, IDLE_SESSION, isNewBest, newSession, withAnswer } from '@/almanac/quiz';
+import { haptics } from '@/services/haptics';
+import type { PhaseName } from '@/types/moon';
+import type { QuizSession } from '@/types/quiz';
+import { saveScoreIfBest, useSettings } from './settings';
+
+interface QuizState {
+    session: QuizSession;
+    /** Whether the session, once finished, beat the best score before it. */
+    beatBest: boolean;
+}
+
+export const useQuiz = create<QuizState>(() => ({ session: IDLE_SESSION, beatBest: false }));
+
+export function startQuiz(): void {
+    useQuiz.setState({ session: newSession(Math.random), beatBest: false });
+}
+
+export function answerRound(chosen: PhaseName): void {
+    const { session } = useQuiz.getState();
+    const answered = withAnswer(session, chosen);
+    if (answered !== session) {
+        useQuiz.setState({ session: answered });
+        haptics.pulse();
+    }
+}
+
+export function endReveal(): void {
+    const { session } = useQuiz.getState();
+    const next = afterReveal(session);
+    if (next === session) {
+        return;
+    }
+    const beatBest =
+        next.state === 'finished' &&
+        isNewBest(next.score, useSettings.getState().settings.quizBest);
+    useQuiz.setState({ session: next, beatBest });
+    if (beatBest) {
+        void saveScoreIfBest(next.score);
+    }
+}
+
+/** A running quiz is kept. */
+export function dismissResult(): void {
+    if (useQuiz.getState().session.state === 'finished') {
+        useQuiz.setState({ session: IDLE_SESSION });
+    }
+}

@@ -1,0 +1,35 @@
+import { discShapeOf } from '@/almanac/discShape';
+import type { DayFigures, TideDay } from '@/types/calendar';
+import type { Hemisphere } from '@/types/moon';
+import { spokenDayText } from './dates';
+
+export function ageText(ageDays: number): string {
+    return `Age ${ageDays.toFixed(1)} days`;
+}
+
+/** "51° N", "34° S" or "0°" */
+export function latitudeText(latitudeDeg: number): string {
+    const side = latitudeDeg > 0 ? ' N' : latitudeDeg < 0 ? ' S' : '';
+    return `${Math.abs(latitudeDeg)}°${side}`;
+}
+
+export function spokenTideText({ day, coefficient, band }: TideDay): string {
+    return `${spokenDayText(day)}, coefficient ${coefficient}, ${band}`;
+}
+
+export function spokenDaySummary({ day, moon }: DayFigures): string {
+    const lit = `${moon.phaseName}, ${moon.illuminationPct}% lit`;
+    return `${spokenDayText(day)}. ${lit}. Tidal coefficient ${moon.coefficient}, ${moon.band}.`;
+}
+
+/** Describes only the shape, so that it does not give away a quiz answer. */
+export function spokenDiscText(phaseAngleDeg: number, hemisphere: Hemisphere): string {
+    const { litSide, terminatorWidth, gibbous } = discShapeOf(phaseAngleDeg, hemisphere);
+    if (terminatorWidth > 0.98) {
+        return gibbous ? 'A disc lit all over' : 'A disc dark all over';
+    }
+    if (terminatorWidth < 0.15) {
+        return `A disc with its ${litSide} half lit`;
+    }
+    return `A disc lit on the ${litSide}, ${gibbous ? 'more' : 'less'} than half`;
+}

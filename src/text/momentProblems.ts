@@ -1,0 +1,11 @@
+import { FIRST_DAY, isoDateOf, LAST_DAY } from '@/almanac/days';
+import type { MomentProblem } from '@/almanac/futureMoment';
+
+export const MOMENT_PROBLEM_TEXT: Record<MomentProblem, string> = {
+    incompleteDate: 'Enter a complete, valid date',
+    incompleteTime: 'Enter a complete time',
+    past: 'Choose a future moment',
+    tooEarly: `Choose a date no earlier than ${isoDateOf(FIRST_DAY)}`,
+    tooLate: `Choose a date no later than ${isoDateOf(LAST_DAY)}`,
+    clockTooLate: `Predictions end on ${isoDateOf(LAST_DAY)}. Check this device's clock`,
+};

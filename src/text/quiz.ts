@@ -1,0 +1,15 @@
+import { ROUND_COUNT } from '@/almanac/quiz';
+import type { QuizSession } from '@/types/quiz';
+
+/** "Best: 7/10" or "Best: —" */
+export function bestScoreText(best: number | null): string {
+    return `Best: ${best === null ? '—' : `${best}/${ROUND_COUNT}`}`;
+}
+
+/** What a screen reader hears of an answer or a result. */
+export function spokenOutcome({ state, rounds, current, score }: QuizSession): string {
+    if (state === 'revealing') {
+        return rounds[current].correct ? 'Right.' : `Wrong. It is ${rounds[current].target}.`;
+    }
+    return state === 'finished' ? `You scored ${score} out of ${ROUND_COUNT}.` : '';
+}
