@@ -1,0 +1,81 @@
+import * as fc from 'fast-check';
+import { checkMoment, defaultMoment } from './futureMoment';
+import { localFieldsOf } from './localFields';
+
+const ZONES = ['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'America/Santiago'];
+
+test.each([
+    ['UTC', '2027-01-06T14:00:00Z', '2027-01-06T15:00Z'],
+    ['UTC', '2027-01-06T14:59:59.999Z', '2027-01-06T15:00Z'],
+    ['UTC', '2027-12-31T23:30Z', '2028-01-01T00:00Z'],
+    ['Asia/Kathmandu', '2027-01-06T09:00Z', '2027-01-06T09:15Z'],
+    // 01:30, just before 02:00 is skipped; then the first 01:30 of the night that has two.
+    ['America/New_York', '2027-03-14T06:30Z', '2027-03-14T07:00Z'],
+    ['America/New_York', '2027-11-07T05:30Z', '2027-11-07T06:00Z'],
+    ['UTC', '2100-12-31T23:30Z', '2100-12-31T23:59Z'],
+    ['UTC', '2150-06-01T00:00Z', '2100-12-31T23:59Z'],
+    ['UTC', '1850-06-01T00:00Z', '1900-01-01T00:00Z'],
+])('in %s at %s the default is %s', (zone, now, expected) => {
+    setTimeZone(zone);
+    expect(defaultMoment(new Date(now))).toEqual(new Date(expected));
+});
+
+test.each(ZONES)('in %s the default is always a whole hour that its own fields lead to', (zone) => {
+    setTimeZone(zone);
+    // Every 20 minutes of a year, so that each clock change is crossed.
+    const wrong = [];
+    for (let ms = Date.UTC(2027, 0); ms < Date.UTC(2028, 0); ms += 20 * 60_000) {
+        const moment = defaultMoment(new Date(ms));
+        const fields = localFieldsOf(moment);
+        const minutesAhead = (moment.getTime() - ms) / 60_000;
+        const isRight =
+            fields.time.endsWith(':00') &&
+            minutesAhead > 0 &&
+            minutesAhead <= 90 &&
+            checkMoment(fields, new Date(ms)).instant?.getTime() === moment.getTime();
+        if (!isRight) wrong.push(new Date(ms));
+    }
+    expect(wrong).toEqual([]);
+});
+
+test.each([
+    ['America/New_York', '2027-03-14', '02:30', '2027-01-06T00:00Z', '2027-03-14T07:30Z'],
+    ['America/Santiago', '2026-09-06', '00:15', '2026-01-06T00:00Z', '2026-09-06T04:15Z'],
+    ['America/New_York', '2027-11-07', '01:30', '2027-01-06T00:00Z', '2027-11-07T05:30Z'],
+    ['America/New_York', '2027-11-07', '01:30', '2027-11-07T05:45Z', '2027-11-07T06:30Z'],
+    ['Asia/Kathmandu', '2027-01-23', '00:00', '2027-01-06T00:00Z', '2027-01-22T18:15Z'],
+    ['America/New_York', '2100-12-31', '23:59', '2027-01-06T00:00Z', '2101-01-01T04:59Z'],
+])('in %s, %s %s chosen at %s is %s', (zone, date, time, now, expected) => {
+    setTimeZone(zone);
+    expect(checkMoment({ date, time }, new Date(now)).instant).toEqual(new Date(expected));
+});
+
+test.each([
+    ['', '10:00', 'incompleteDate'],
+    ['0202-01-06', '10:00', 'incompleteDate'],
+    ['2027-01-07', '', 'incompleteTime'],
+    ['2027-01-06', '09:30', 'past'],
+    ['1899-12-31', '10:00', 'past'],
+    ['2101-01-01', '00:00', 'tooLate'],
+    ['275760-09-14', '00:00', 'tooLate'],
+])('%p at %p is refused as %s', (date, time, problem) => {
+    expect(checkMoment({ date, time }, new Date('2027-01-06T09:30Z')).problem).toBe(problem);
+});
+
+test('a clock outside the range is named as the cause', () => {
+    const fields = { date: '1899-12-31', time: '10:00' };
+    expect(checkMoment(fields, new Date('2101-01-01')).problem).toBe('clockTooLate');
+    expect(checkMoment(fields, new Date('1850-01-01')).problem).toBe('tooEarly');
+});
+
+test('any text gives a problem or a future moment in range, never an invalid Date', () => {
+    const now = new Date('2027-01-06T09:30Z');
+    const date = fc.oneof(fc.string(), fc.stringMatching(/^2[01]\d\d-\d\d-\d\d$/));
+    const time = fc.oneof(fc.string(), fc.stringMatching(/^\d\d:\d\d$/));
+    fc.assert(
+        fc.property(fc.record({ date, time }), (fields) => {
+            const { instant, problem } = checkMoment(fields, now);
+            return problem !== null || (instant > now && instant < new Date('2101-01-01'));
+        }),
+    );
+});

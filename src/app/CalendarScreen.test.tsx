@@ -1,0 +1,90 @@
+import { screen, within } from '@testing-library/react-native';
+import * as app from '@test/phone';
+import * as moonDisc from '@/components/MoonDisc/MoonDisc';
+
+const cellIds = () => screen.getAllByTestId(/^day-\d{4}/).map((cell) => cell.props.testID);
+
+async function launchAtCalendar(options = {}) {
+    await app.launch(options);
+    await app.goTo('Calendar');
+}
+
+test('shows the month from Monday, with a disc in every cell', async () => {
+    await launchAtCalendar();
+    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+    const weekdays = screen.getByTestId('weekdays', { includeHiddenElements: true });
+    expect(app.textOf(weekdays)).toBe('Mon Tue Wed Thu Fri Sat Sun');
+    expect(cellIds()).toHaveLength(31);
+    expect(app.litSide(app.cell('2027-01-15'))).toBe('right');
+    expect(app.litSide(app.cell('2027-01-29'))).toBe('left');
+});
+
+test('a cell is a button that speaks its date, its phase and whether it is today', async () => {
+    await launchAtCalendar({ now: '2027-01-22T09:00Z' });
+    expect(app.button('Friday 22 January 2027, Full Moon, today')).toHaveStyle({ borderColor: '#FF4500' });
+    expect(app.button('Friday 15 January 2027, First Quarter')).not.toHaveStyle({ borderColor: '#FF4500' });
+});
+
+test('the arrows cross a year in both directions', async () => {
+    await launchAtCalendar();
+    await app.press('Previous month');
+    expect(cellIds()[0]).toBe('day-2026-12-01');
+    await app.press('Next month');
+    await app.press('Next month');
+    expect(cellIds().at(-1)).toBe('day-2027-02-28');
+});
+
+test.each([
+    ['1850-06-15', 'January 1900', 'Previous month', 'Next month'],
+    ['2150-06-15', 'December 2100', 'Next month', 'Previous month'],
+])('a clock at %s opens %s, with %s disabled', async (now, title, disabled, enabled) => {
+    await launchAtCalendar({ now });
+    expect(screen.getByText(title)).toBeOnTheScreen();
+    expect(app.button(disabled)).toBeDisabled();
+    expect(app.button(enabled)).toBeEnabled();
+    expect(screen.queryByRole('button', { name: /today/ })).toBeNull();
+});
+
+test("today's outline follows the local date, at midnight and on return to the app", async () => {
+    setTimeZone('Pacific/Kiritimati');
+    await launchAtCalendar({ now: '2027-01-06T09:59:50Z' });
+    expect(app.button(/today/)).toBe(app.cell('2027-01-06'));
+    await app.wait(10_000);
+    expect(app.button(/today/)).toBe(app.cell('2027-01-07'));
+    await app.setAppState('background');
+    jest.setSystemTime(new Date('2027-02-03T00:00Z'));
+    await app.setAppState('active');
+    expect(app.button(/today/)).toBe(app.cell('2027-02-03'));
+});
+
+test('no day is lost where midnight is skipped', async () => {
+    setTimeZone('America/Santiago');
+    await launchAtCalendar({ now: '2026-09-06T04:00Z' });
+    expect(new Set(cellIds()).size).toBe(30);
+    expect(app.button(/^Sunday 6 September 2026, .*today/)).toBe(app.cell('2026-09-06'));
+});
+
+test('the southern view mirrors the cell and the card, and keeps the name', async () => {
+    await app.launchAtCard('2024-09-24', { latitudeDeg: -34 });
+    const card = screen.getByTestId('day-card');
+    expect([app.litSide(app.cell('2024-09-24')), app.litSide(card)]).toEqual(['right', 'right']);
+    expect(app.textOfId('day-card-name')).toBe('Last Quarter');
+    expect(within(card).getByText('Southern Hemisphere view')).toBeOnTheScreen();
+});
+
+test('opening the card or stepping a day renders at most two cells', async () => {
+    // Every render of a cell renders its disc, the only small one.
+    const disc = jest.spyOn(moonDisc, 'default');
+    await launchAtCalendar();
+    const cellsRenderedBy = async (action: () => Promise<unknown>) => {
+        disc.mockClear();
+        await action();
+        await app.wait(500);
+        return disc.mock.calls.filter(([{ size }]) => size <= 48).length;
+    };
+    expect(await cellsRenderedBy(() => app.openCard('2027-01-15'))).toBe(1);
+    expect(await cellsRenderedBy(() => app.press('Next day'))).toBe(2);
+    expect(await cellsRenderedBy(() => app.press('Close'))).toBe(0);
+    expect(await cellsRenderedBy(() => app.openCard('2027-01-03'))).toBe(2);
+    expect(await cellsRenderedBy(() => app.wait(60_000))).toBe(0);
+});

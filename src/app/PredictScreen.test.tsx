@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+import { disk } from '@test/fakeFileSystem';
+import * as app from '@test/phone';
+
+const utc = () => app.textOfId('prediction-utc').replace('Figures for ', '');
+
+async function launchAtPredict(zone = 'UTC', options = {}) {
+    setTimeZone(zone);
+    await app.launch(options);
+    await app.goTo('Predict');
+}
+
+test('the date picker runs from now to the end of 2100, and cancelling changes nothing', async () => {
+    await launchAtPredict();
+    const options = await app.pick('Date', null);
+    await app.pick('Time', null);
+    expect(new Date(options.minimumDate).toISOString()).toMatch(/^2027-01-06T09:30/);
+    expect(options.maximumDate).toBe(Date.parse('2100-12-31T23:59Z'));
+    expect(utc()).toBe('2027-01-06 10:00 UTC');
+});
+
+test.each([
+    ['Asia/Kathmandu', '2027-01-06T09:00Z', '2027-01-06 09:15 UTC'],
+    ['Europe/Paris', '2027-12-31T22:30Z', '2027-12-31 23:00 UTC'],
+    ['UTC', '2027-12-31T23:30Z', '2028-01-01 00:00 UTC'],
+    ['America/New_York', '2027-11-07T05:30Z', '2027-11-07 06:00 UTC'],
+    ['UTC', '2100-12-31T23:30Z', '2100-12-31 23:59 UTC'],
+])('in %s at %s it starts on %s', async (zone, now, expected) => {
+    await launchAtPredict(zone, { now });
+    expect(utc()).toBe(expected);
+    expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('a time that the clocks skip resolves forward, in the fields too', async () => {
+    await launchAtPredict('America/New_York');
+    await app.pick('Time', new Date('2027-01-06T02:30-05:00'));
+    await app.pick('Date', new Date('2027-03-14T12:00-04:00'));
+    expect(utc()).toBe('2027-03-14 07:30 UTC');
+    expect((await app.pick('Time', null)).value).toBe(Date.parse('2027-03-14T03:30-04:00'));
+});
+
+test('a chosen moment that passes is flagged, and keeps its result', async () => {
+    await launchAtPredict();
+    await app.pick('Time', new Date('2027-01-06T09:35Z'));
+    await app.wait(5 * 60_000);
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a future moment');
+    expect(utc()).toBe('2027-01-06 09:35 UTC');
+});
+
+test('a clock past 2100 names the limit, and the picker still opens', async () => {
+    await launchAtPredict('UTC', { now: '2150-01-01T00:00Z' });
+    const { minimumDate, maximumDate } = await app.pick('Date', null);
+    expect(minimumDate).toBeLessThanOrEqual(maximumDate);
+    expect(screen.getByRole('alert')).toHaveTextContent(/2100-12-31/);
+});
+
+test('the latitude shows during a drag and is saved on release', async () => {
+    await launchAtPredict();
+    await app.slider('SlidingStart', 0);
+    await app.slider('ValueChange', -65);
+    expect(screen.getByText('High-latitude coasts may show strong daily inequality')).toBeOnTheScreen();
+    expect(disk.record.latitudeDeg).toBe(0);
+    await app.slider('SlidingComplete', 51);
+    expect(screen.getByLabelText('Latitude')).toHaveAccessibilityValue({ text: '51° N' });
+    expect(disk.record.latitudeDeg).toBe(51);
+});
+
+test("a screen reader's change, made outside a drag, is saved too", async () => {
+    await launchAtPredict();
+    await app.slider('ValueChange', -1);
+    expect(disk.record.latitudeDeg).toBe(-1);
+});
+
+test('a failed save shows a toast for a while, and the value holds on every tab', async () => {
+    await launchAtPredict('UTC', { now: '2027-01-12T09:30Z' });
+    disk.failWrites = true;
+    await app.slideTo(-34);
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save setting");
+    await app.wait(6000);
+    expect(screen.queryByRole('alert')).toBeNull();
+    await app.goTo('Today');
+    expect(app.litSide(screen.getByRole('img'))).toBe('left');
+});

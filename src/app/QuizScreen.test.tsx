@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Vibration } from 'react-native';
+import { QUIZ_ANSWERS } from '@test/cases';
+import { disk } from '@test/fakeFileSystem';
+import * as app from '@test/phone';
+
+const shows = (text: string) => screen.queryByText(text) !== null;
+
+async function startQuiz(options = {}) {
+    await app.launch(options);
+    await app.goTo('Quiz');
+    await app.press('Start');
+}
+
+test('a wrong choice is marked, the right one shown, and the round held for one second', async () => {
+    await startQuiz();
+    const [wrong, right] = [app.quizOption(false), app.quizOption(true)];
+    await app.tap(wrong);
+    expect(app.button(/wrong answer$/)).toBe(wrong);
+    expect(app.button(/right answer$/)).toBe(right);
+    await app.wait(999);
+    expect(shows('Round 1/10')).toBe(true);
+    await app.wait(1);
+    expect([shows('Round 2/10'), shows('Score: 0')]).toEqual([true, true]);
+});
+
+test('a double tap scores and vibrates once, even before the buttons have locked', async () => {
+    const vibrate = jest.spyOn(Vibration, 'vibrate');
+    await startQuiz();
+    const option = app.quizOption(true);
+    await act(async () => [1, 2].forEach(() => fireEvent.press(option)));
+    await app.wait(5000);
+    expect([shows('Round 2/10'), shows('Score: 1')]).toEqual([true, true]);
+    expect(vibrate).toHaveBeenCalledTimes(1);
+});
+
+test('failing vibration is silent', async () => {
+    jest.spyOn(Vibration, 'vibrate').mockImplementationOnce(() => {
+        throw new Error('No vibrator');
+    });
+    await startQuiz();
+    await app.playRounds([true]);
+    expect(shows('Round 2/10')).toBe(true);
+    expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('discs keep the northern view at a southern latitude', async () => {
+    await startQuiz({ latitudeDeg: -34 });
+    expect(shows('as seen from the Northern Hemisphere')).toBe(true);
+    for (let round = 1; round <= 9; round++) {
+        const isWaxing = /New|Waxing|First/.test(QUIZ_ANSWERS[app.discLabel()]);
+        expect(app.litSide(screen.getByRole('img'))).toBe(isWaxing ? 'right' : 'left');
+        await app.playRounds([true]);
+    }
+    expect(shows('Score: 9')).toBe(true);
+});
+
+test('the advance waits behind the confirmation, and resumes on Cancel', async () => {
+    await startQuiz();
+    await app.tap(app.quizOption(true));
+    await app.press('New quiz');
+    await app.wait(5000);
+    await app.press('Cancel');
+    expect(shows('Round 1/10')).toBe(true);
+    await app.wait(1000);
+    expect(shows('Round 2/10')).toBe(true);
+});
+
+test('a quiz abandoned during its last reveal sets no best, nor advances the new one', async () => {
+    await startQuiz();
+    await app.playRounds(Array(9).fill(true));
+    await app.tap(app.quizOption(true));
+    await app.press('New quiz');
+    await app.press('Start again');
+    await app.wait(5000);
+    expect([shows('Round 1/10'), shows('Score: 0')]).toEqual([true, true]);
+    expect(disk.record.quizBest).toBeNull();
+});
+
+test('a first score of 0 is a best, and equalling it is not', async () => {
+    await startQuiz();
+    await app.playRounds(Array(10).fill(false));
+    expect([shows('0/10'), shows('New best!'), disk.record.quizBest]).toEqual([true, true, 0]);
+    await app.press('Play again');
+    await app.playRounds(Array(10).fill(false));
+    expect([shows('0/10'), shows('New best!')]).toEqual([true, false]);
+});
+
+test('leaving the tab keeps a running quiz, and clears a finished one', async () => {
+    const leaveAndReturn = () => app.goTo('Today').then(() => app.goTo('Quiz'));
+    await startQuiz();
+    await app.playRounds([true, true]);
+    await leaveAndReturn();
+    expect(shows('Round 3/10')).toBe(true);
+    await app.playRounds(Array(8).fill(false));
+    await leaveAndReturn();
+    expect(shows('Best: 2/10')).toBe(true);
+    await app.press('Reset best score');
+    await app.press('Cancel');
+    expect(disk.record.quizBest).toBe(2);
+});

@@ -1,0 +1,121 @@
+// Drives the whole app under jest-expo, as a person would.
+import datePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
+import timePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState, Modal, Platform } from 'react-native';
+import App from '@/app/App';
+import { useQuiz } from '@/stores/quiz';
+import { useSettings } from '@/stores/settings';
+import { useToast } from '@/stores/toast';
+import { DEFAULTS, QUIZ_ANSWERS } from './cases';
+import { disk } from './fakeFileSystem';
+
+type Element = ReturnType<typeof screen.getByText>;
+
+export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function launch({ now = '2027-01-06T09:30Z', ...settings } = {}) {
+    jest.setSystemTime(new Date(now));
+    if (Object.keys(settings).length > 0) {
+        disk.put(JSON.stringify({ ...DEFAULTS, ...settings }));
+    }
+    // A new process remembers nothing but the disk.
+    for (const store of [useSettings, useQuiz, useToast]) {
+        store.setState(store.getInitialState());
+    }
+    render(<App />);
+    await wait(0);
+}
+
+export async function restart() {
+    screen.unmount();
+    await launch({ now: new Date().toISOString() });
+}
+
+export async function tap(element: Element) {
+    fireEvent.press(element);
+    await wait(0);
+}
+
+export const button = (name: string | RegExp) => screen.getByRole('button', { name });
+export const press = (name: string | RegExp) => tap(button(name));
+
+export async function goTo(tab: string) {
+    await tap(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: tab }));
+    await wait(50);
+}
+
+export function textOf(element: Element | string): string {
+    return typeof element === 'string' ? element : element.children.map(textOf).join(' ');
+}
+
+export const textOfId = (testId: string) => textOf(screen.getByTestId(testId));
+export const eventRows = () => screen.getAllByTestId('event-row').map(textOf);
+export const discLabel = (scope = screen.root) => within(scope).getByRole('img').props.accessibilityLabel ?? within(scope).getByRole('img').props['aria-label'];
+
+/** Read from the drawing itself: the sweep flag of the lit half's arc. */
+export function litSide(scope: Element) {
+    const [half] = scope.findAll((node) => typeof node.type === 'string' && Boolean(node.props.d));
+    return /A\S+ \S+ 0 0 1 /.test(half.props.d) ? 'right' : 'left';
+}
+
+export const cell = (date: string) => screen.getByTestId(`day-${date}`, { includeHiddenElements: true });
+
+export async function openCard(date: string) {
+    await tap(cell(date));
+    await wait(500);
+}
+
+export async function launchAtCard(date: string, options = {}) {
+    await launch({ now: `${date.slice(0, 8)}14T12:00Z`, ...options });
+    await goTo('Calendar');
+    await openCard(date);
+}
+
+export const modal = () => screen.UNSAFE_getByType(Modal);
+
+export async function setAppState(state: string) {
+    const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+    const listeners = calls.filter(([type], i) => type === 'change' && results[i].value.remove.mock.calls.length === 0);
+    await act(async () => listeners.forEach(([, listener]) => listener(state)));
+}
+
+/** Answers a system picker, or cancels it, and gives back the options that native code got. */
+export async function pick(label: 'Date' | 'Time', picked: Date | null) {
+    if (Platform.OS === 'ios') {
+        const picker = screen.getByLabelText(label);
+        await act(async () =>
+            picked ? picker.props.onChange({ nativeEvent: { timestamp: picked.getTime() } }) : picker.props.onPickerDismiss(),
+        );
+        return { ...picker.props, value: picker.props.date };
+    }
+    const { open } = label === 'Date' ? datePickerModule : timePickerModule;
+    const action = picked ? `${label.toLowerCase()}SetAction` : 'dismissedAction';
+    open.mockResolvedValueOnce({ action, timestamp: picked?.getTime() });
+    await press(label);
+    return open.mock.lastCall[0];
+}
+
+export async function slider(event: 'SlidingStart' | 'ValueChange' | 'SlidingComplete', value: number) {
+    const native = screen.getByLabelText('Latitude');
+    await act(async () => native.props[`onRNCSlider${event}`]({ nativeEvent: { value } }));
+    await wait(0);
+}
+
+export async function slideTo(latitude: number) {
+    await slider('SlidingStart', 0);
+    await slider('ValueChange', latitude);
+    await slider('SlidingComplete', latitude);
+}
+
+export function quizOption(isRight: boolean) {
+    const answer = QUIZ_ANSWERS[discLabel()];
+    return screen.getAllByTestId('quiz-option').find((option) => textOf(option).startsWith(answer) === isRight)!;
+}
+
+export async function playRounds(answers: boolean[]) {
+    for (const isRight of answers) {
+        await tap(quizOption(isRight));
+        await wait(1000);
+    }
+}
