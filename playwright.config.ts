@@ -24,6 +24,7 @@ export default defineConfig({
         locale: 'en-GB',
         timezoneId: 'UTC',
         hasTouch: true,
+        actionTimeout: 20_000,
         launchOptions: { executablePath, args: ['--disable-quic'] },
     },
     webServer: { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },

@@ -30,7 +30,17 @@ export class App {
         await expect(this.id('today-name')).toBeVisible();
     }
 
-    setClock = (now: string) => this.page.clock.setFixedTime(new Date(now));
+    /**
+     * Fixes the date from the next load on. Playwright's own clock would also replace frames,
+     * timers and event times, which gestures and the benchmark need real.
+     */
+    setClock(now: string) {
+        return this.page.addInitScript(`
+            Date = new Proxy((window.RealDate ??= Date), {
+                construct: (Real, given) => new Real(...(given.length ? given : [${Date.parse(now)}])),
+            });`);
+    }
+
     id = (testId: string) => this.page.getByTestId(testId);
     button = (name: string | RegExp) => this.page.getByRole('button', { name, exact: true });
     text = (text: string) => this.page.getByText(text, { exact: true }).filter({ visible: true });

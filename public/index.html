@@ -12,10 +12,11 @@
                 height: 100%;
                 margin: 0;
                 background: #1e1e1e;
+                /* A swipe must not reload the page or leave it. */
+                overscroll-behavior: none;
             }
             body {
                 overflow: hidden;
-                overscroll-behavior: none;
             }
             #root {
                 display: flex;

@@ -23,7 +23,7 @@ export const colors = {
 
     moonLit: '#F4EBD9',
     moonDark: '#121216',
-    moonRim: '#6E6E76',
+    moonRim: 'rgba(244, 235, 217, 0.38)',
 } as const;
 
 export const radii = { card: 15, pill: 20, field: 7 } as const;

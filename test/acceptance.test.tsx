@@ -20,7 +20,12 @@ test('2. Next phase events', async () => {
     await app.launch({ now: FULL_MOON });
     const rows = app.eventRows();
     expect(rows).toHaveLength(4);
-    expect(minutesFrom(rows.find((row) => row.startsWith('New'))!, '2024-05-08T03:22Z')).toBeLessThanOrEqual(10);
+    expect(
+        minutesFrom(
+            rows.find((row) => row.startsWith('New'))!,
+            '2024-05-08T03:22Z',
+        ),
+    ).toBeLessThanOrEqual(10);
     expect(rows.map(shownUtcMs)).toEqual(ascending(rows.map(shownUtcMs)));
 });
 
@@ -51,8 +56,15 @@ test('4. Month arrows', async () => {
 
 test('5. Day detail', async () => {
     await app.launchAtCard('2027-01-15');
-    const shown = ['date', 'name', 'percent', 'coefficient'].map((part) => app.textOfId(`day-card-${part}`));
-    expect(shown).toEqual([expect.stringMatching(/^Fri 15 Jan\w* 2027$/), 'First Quarter', '53%', '59']);
+    const shown = ['date', 'name', 'percent', 'coefficient'].map((part) =>
+        app.textOfId(`day-card-${part}`),
+    );
+    expect(shown).toEqual([
+        expect.stringMatching(/^Fri 15 Jan\w* 2027$/),
+        'First Quarter',
+        '53%',
+        '59',
+    ]);
     await app.tap(screen.getByTestId('backdrop', { includeHiddenElements: true }));
     await app.wait(500);
     expect(screen.queryByTestId('day-card')).toBeNull();

@@ -26,7 +26,8 @@ export const CAPTION = 'Approximate — not an official tide prediction';
 
 export const DEFAULTS = { latitudeDeg: 0, quizBest: null, schemaVersion: 1 };
 
-const record = (fields: object) => JSON.stringify({ latitudeDeg: 51, quizBest: 7, schemaVersion: 1, ...fields });
+const record = (fields: object) =>
+    JSON.stringify({ latitudeDeg: 51, quizBest: 7, schemaVersion: 1, ...fields });
 
 export const BAD_SETTINGS: [name: string, text: string][] = [
     ['empty', ''],
@@ -47,7 +48,10 @@ export const MEGABYTE_OF_NOISE = Buffer.alloc(2 ** 20, Buffer.from([0xff, 0x00, 
 
 /** Latitude −34 and a best of 8, as other programs might write them. */
 export const RESTYLED_SETTINGS: [name: string, text: string][] = [
-    ['spacing and CRLF', '\r\n{\r\n\t"latitudeDeg" : -34,\r\n\t"quizBest": 8,\r\n\t"schemaVersion": 1\r\n}\r\n'],
+    [
+        'spacing and CRLF',
+        '\r\n{\r\n\t"latitudeDeg" : -34,\r\n\t"quizBest": 8,\r\n\t"schemaVersion": 1\r\n}\r\n',
+    ],
     ['key order', '{"schemaVersion":1,"quizBest":8,"latitudeDeg":-34}'],
     ['a byte order mark', '\uFEFF{"latitudeDeg":-34,"quizBest":8,"schemaVersion":1}'],
 ];

@@ -51,7 +51,9 @@ export function textOf(element: Element | string): string {
 
 export const textOfId = (testId: string) => textOf(screen.getByTestId(testId));
 export const eventRows = () => screen.getAllByTestId('event-row').map(textOf);
-export const discLabel = (scope = screen.root) => within(scope).getByRole('img').props.accessibilityLabel ?? within(scope).getByRole('img').props['aria-label'];
+export const discLabel = (scope = screen.root) =>
+    within(scope).getByRole('img').props.accessibilityLabel ??
+    within(scope).getByRole('img').props['aria-label'];
 
 /** Read from the drawing itself: the sweep flag of the lit half's arc. */
 export function litSide(scope: Element) {
@@ -59,7 +61,8 @@ export function litSide(scope: Element) {
     return /A\S+ \S+ 0 0 1 /.test(half.props.d) ? 'right' : 'left';
 }
 
-export const cell = (date: string) => screen.getByTestId(`day-${date}`, { includeHiddenElements: true });
+export const cell = (date: string) =>
+    screen.getByTestId(`day-${date}`, { includeHiddenElements: true });
 
 export async function openCard(date: string) {
     await tap(cell(date));
@@ -76,7 +79,9 @@ export const modal = () => screen.UNSAFE_getByType(Modal);
 
 export async function setAppState(state: string) {
     const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-    const listeners = calls.filter(([type], i) => type === 'change' && results[i].value.remove.mock.calls.length === 0);
+    const listeners = calls.filter(
+        ([type], i) => type === 'change' && results[i].value.remove.mock.calls.length === 0,
+    );
     await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 
@@ -85,7 +90,9 @@ export async function pick(label: 'Date' | 'Time', picked: Date | null) {
     if (Platform.OS === 'ios') {
         const picker = screen.getByLabelText(label);
         await act(async () =>
-            picked ? picker.props.onChange({ nativeEvent: { timestamp: picked.getTime() } }) : picker.props.onPickerDismiss(),
+            picked
+                ? picker.props.onChange({ nativeEvent: { timestamp: picked.getTime() } })
+                : picker.props.onPickerDismiss(),
         );
         return { ...picker.props, value: picker.props.date };
     }
@@ -96,7 +103,10 @@ export async function pick(label: 'Date' | 'Time', picked: Date | null) {
     return open.mock.lastCall[0];
 }
 
-export async function slider(event: 'SlidingStart' | 'ValueChange' | 'SlidingComplete', value: number) {
+export async function slider(
+    event: 'SlidingStart' | 'ValueChange' | 'SlidingComplete',
+    value: number,
+) {
     const native = screen.getByLabelText('Latitude');
     await act(async () => native.props[`onRNCSlider${event}`]({ nativeEvent: { value } }));
     await wait(0);
@@ -110,7 +120,9 @@ export async function slideTo(latitude: number) {
 
 export function quizOption(isRight: boolean) {
     const answer = QUIZ_ANSWERS[discLabel()];
-    return screen.getAllByTestId('quiz-option').find((option) => textOf(option).startsWith(answer) === isRight)!;
+    return screen
+        .getAllByTestId('quiz-option')
+        .find((option) => textOf(option).startsWith(answer) === isRight)!;
 }
 
 export async function playRounds(answers: boolean[]) {

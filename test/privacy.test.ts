@@ -5,15 +5,26 @@ import path from 'node:path';
 const ROOT = path.join(__dirname, '..');
 
 function runJson(script: string, args: string[], env: object = {}) {
-    const output = execFileSync(process.execPath, [path.join(ROOT, 'node_modules', script), ...args, '--json'], {
-        cwd: ROOT,
-        env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ALMANAC_DEV_NETWORK: '', ...env },
-        encoding: 'utf8',
-    });
+    const output = execFileSync(
+        process.execPath,
+        [path.join(ROOT, 'node_modules', script), ...args, '--json'],
+        {
+            cwd: ROOT,
+            env: {
+                ...process.env,
+                EXPO_OFFLINE: '1',
+                EXPO_NO_TELEMETRY: '1',
+                ALMANAC_DEV_NETWORK: '',
+                ...env,
+            },
+            encoding: 'utf8',
+        },
+    );
     return JSON.parse(output);
 }
 
-const resolvedConfig = (env?: object) => runJson('expo/bin/cli', ['config', '--type', 'introspect'], env)._internal.modResults;
+const resolvedConfig = (env?: object) =>
+    runJson('expo/bin/cli', ['config', '--type', 'introspect'], env)._internal.modResults;
 
 /** Every manifest that a release build merges from React Native and the linked libraries. */
 function libraryManifests() {
@@ -27,7 +38,11 @@ function libraryManifests() {
     ];
     return folders.flatMap((folder) =>
         readdirSync(folder, { recursive: true, encoding: 'utf8' })
-            .filter((file) => /AndroidManifest\w*\.xml$/.test(file) && !/\b(debug|androidTest|test)\b/.test(file))
+            .filter(
+                (file) =>
+                    /AndroidManifest\w*\.xml$/.test(file) &&
+                    !/\b(debug|androidTest|test)\b/.test(file),
+            )
             .map((file) => readFileSync(path.join(folder, file), 'utf8')),
     );
 }
@@ -75,7 +90,12 @@ test('iOS has no usage descriptions, entitlements or background modes', () => {
 });
 
 test('the window and the splash are dark from the first frame', () => {
-    const colors = Object.fromEntries(release.android.colors.resources.color.map((color) => [color.$.name, color._]));
-    expect(colors).toMatchObject({ activityBackground: '#1E1E1E', splashscreen_background: '#1E1E1E' });
+    const colors = Object.fromEntries(
+        release.android.colors.resources.color.map((color) => [color.$.name, color._]),
+    );
+    expect(colors).toMatchObject({
+        activityBackground: '#1E1E1E',
+        splashscreen_background: '#1E1E1E',
+    });
     expect(release.ios.infoPlist.UIUserInterfaceStyle).toBe('Dark');
 });

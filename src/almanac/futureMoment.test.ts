@@ -2,7 +2,13 @@ import * as fc from 'fast-check';
 import { checkMoment, defaultMoment } from './futureMoment';
 import { localFieldsOf } from './localFields';
 
-const ZONES = ['UTC', 'America/New_York', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'America/Santiago'];
+const ZONES = [
+    'UTC',
+    'America/New_York',
+    'Asia/Kathmandu',
+    'Australia/Lord_Howe',
+    'America/Santiago',
+];
 
 test.each([
     ['UTC', '2027-01-06T14:00:00Z', '2027-01-06T15:00Z'],

@@ -9,5 +9,10 @@ test.each([
 });
 
 test('only latitudes below zero are southern', () => {
-    expect([-1, -0, 0, 1].map(hemisphereAt)).toEqual(['Southern', 'Northern', 'Northern', 'Northern']);
+    expect([-1, -0, 0, 1].map(hemisphereAt)).toEqual([
+        'Southern',
+        'Northern',
+        'Northern',
+        'Northern',
+    ]);
 });

@@ -28,7 +28,8 @@ test('ten rounds, no target twice running, four distinct options with the target
 test('the right answer falls evenly on the four positions, and targets on the eight phases', () => {
     const random = seededRandom(7);
     const rounds = Array.from({ length: 4000 }, () => newSession(random).rounds).flat();
-    const share = (matches: (round: (typeof rounds)[0]) => boolean) => rounds.filter(matches).length / rounds.length;
+    const share = (matches: (round: (typeof rounds)[0]) => boolean) =>
+        rounds.filter(matches).length / rounds.length;
     // 0.01 is over four standard errors for 40,000 rounds.
     for (const position of [0, 1, 2, 3]) {
         expect(Math.abs(share((r) => r.options[position] === r.target) - 1 / 4)).toBeLessThan(0.01);
@@ -39,7 +40,10 @@ test('the right answer falls evenly on the four positions, and targets on the ei
 });
 
 test('only the first tap of a round counts, and the tenth reveal finishes', () => {
-    const taps = fc.array(fc.array(fc.nat(3), { minLength: 1, maxLength: 3 }), { minLength: 10, maxLength: 10 });
+    const taps = fc.array(fc.array(fc.nat(3), { minLength: 1, maxLength: 3 }), {
+        minLength: 10,
+        maxLength: 10,
+    });
     fc.assert(
         fc.property(fc.integer(), taps, (seed, tapsByRound) => {
             let session = newSession(seededRandom(seed));

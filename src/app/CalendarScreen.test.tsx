@@ -21,8 +21,12 @@ test('shows the month from Monday, with a disc in every cell', async () => {
 
 test('a cell is a button that speaks its date, its phase and whether it is today', async () => {
     await launchAtCalendar({ now: '2027-01-22T09:00Z' });
-    expect(app.button('Friday 22 January 2027, Full Moon, today')).toHaveStyle({ borderColor: '#FF4500' });
-    expect(app.button('Friday 15 January 2027, First Quarter')).not.toHaveStyle({ borderColor: '#FF4500' });
+    expect(app.button('Friday 22 January 2027, Full Moon, today')).toHaveStyle({
+        borderColor: '#FF4500',
+    });
+    expect(app.button('Friday 15 January 2027, First Quarter')).not.toHaveStyle({
+        borderColor: '#FF4500',
+    });
 });
 
 test('the arrows cross a year in both directions', async () => {

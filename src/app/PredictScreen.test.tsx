@@ -58,7 +58,9 @@ test('the latitude shows during a drag and is saved on release', async () => {
     await launchAtPredict();
     await app.slider('SlidingStart', 0);
     await app.slider('ValueChange', -65);
-    expect(screen.getByText('High-latitude coasts may show strong daily inequality')).toBeOnTheScreen();
+    expect(
+        screen.getByText('High-latitude coasts may show strong daily inequality'),
+    ).toBeOnTheScreen();
     expect(disk.record.latitudeDeg).toBe(0);
     await app.slider('SlidingComplete', 51);
     expect(screen.getByLabelText('Latitude')).toHaveAccessibilityValue({ text: '51° N' });

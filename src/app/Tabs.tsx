@@ -3,6 +3,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import Icon from '@/components/Icon/Icon';
 import { colors, sizes } from '@/tokens';
 import CalendarScreen from './CalendarScreen';
@@ -22,6 +23,9 @@ const THEME: Theme = {
     ...DarkTheme,
     colors: { ...DarkTheme.colors, background: colors.screen, card: colors.raised },
 };
+
+// On by default only on phones. Without it a browser's Tab key walks through the hidden tabs.
+enableScreens();
 
 const Tab = createBottomTabNavigator();
 

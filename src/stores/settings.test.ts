@@ -1,6 +1,12 @@
 import { DEFAULTS } from '@test/cases';
 import { disk } from '@test/fakeFileSystem';
-import { loadSettings, resetBestScore, saveLatitude, saveScoreIfBest, useSettings } from './settings';
+import {
+    loadSettings,
+    resetBestScore,
+    saveLatitude,
+    saveScoreIfBest,
+    useSettings,
+} from './settings';
 import { useToast } from './toast';
 
 const STORED = { latitudeDeg: 51, quizBest: 8, schemaVersion: 1 };

@@ -1,7 +1,7 @@
 import { discShapeOf } from '@/almanac/discShape';
 import type { DayFigures, TideDay } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
-import { spokenDayText } from './dates';
+import { dayText, spokenDayText } from './dates';
 
 export function ageText(ageDays: number): string {
     return `Age ${ageDays.toFixed(1)} days`;
@@ -13,8 +13,9 @@ export function latitudeText(latitudeDeg: number): string {
     return `${Math.abs(latitudeDeg)}°${side}`;
 }
 
+/** Has the words of the strip in their visible order, so that voice control can pick a day. */
 export function spokenTideText({ day, coefficient, band }: TideDay): string {
-    return `${spokenDayText(day)}, coefficient ${coefficient}, ${band}`;
+    return `Coefficient ${coefficient}, ${dayText(day, { weekday: 'short', month: 'long' })}, ${band}`;
 }
 
 export function spokenDaySummary({ day, moon }: DayFigures): string {

@@ -35,7 +35,7 @@ export default function Confirmation({
             <View style={styles.window}>
                 <Backdrop onPress={onClose} />
                 <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-                    <Text role="heading" style={typography.title}>
+                    <Text role="heading" aria-level={2} style={typography.title}>
                         {question}
                     </Text>
                     <Text style={typography.body}>{consequence}</Text>

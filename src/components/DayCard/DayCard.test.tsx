@@ -8,15 +8,24 @@ import * as app from '@test/phone';
 import * as sheetPanel from '@/components/SheetPanel/SheetPanel';
 import { useTiming } from '@/stores/motion';
 
-const [[, setReducedMotion]] = jest.mocked(AccessibilityInfo.addEventListener).mock.calls.filter(([name]) => name === 'reduceMotionChanged');
+const [[, setReducedMotion]] = jest
+    .mocked(AccessibilityInfo.addEventListener)
+    .mock.calls.filter(([name]) => name === 'reduceMotionChanged');
 
 const card = () => screen.getByTestId('day-card');
-const shownDate = () => screen.getByRole('heading', { name: /12:00 UTC/ }).props['aria-label'].split('.')[0];
+const shownDate = () =>
+    screen.getByRole('heading', { name: /12:00 UTC/ }).props['aria-label'].split('.')[0];
 const sheetOffset = () => getAnimatedStyle(card()).transform[0].translateY;
-const lastFocused = () => jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall?.[0].props;
+const lastFocused = () =>
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall?.[0].props;
 
 async function pan(gesture: string, movement: object, state: State = State.END) {
-    const events = [{ state: State.BEGAN }, { state: State.ACTIVE }, movement, { ...movement, state }];
+    const events = [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        movement,
+        { ...movement, state },
+    ];
     await act(async () => fireGestureHandler(getByGestureTestId(gesture), events));
     await app.wait(0);
     await app.wait(500);
@@ -35,17 +44,23 @@ describe('content', () => {
         expect(Math.abs(truePercent - day.truePercent)).toBeLessThan(0.1001);
         expect(app.textOfId('day-card-event')).toContain(day.eventName);
         expect(minutesFrom(app.textOfId('day-card-event'), day.eventAt)).toBeLessThanOrEqual(2);
-        expect(app.textOfId('day-card-peak')).toMatch(day.peakDate ? `${day.peak} on ` : / Jan 2101/);
+        expect(app.textOfId('day-card-peak')).toMatch(
+            day.peakDate ? `${day.peak} on ` : / Jan 2101/,
+        );
         expect(within(card()).getByText(CAPTION)).toBeOnTheScreen();
     });
 
-    test.each(TRICKY_CARDS)('$date is $name', async ({ date, name, percent, truePercent, eventAt }) => {
-        await app.launchAtCard(date);
-        expect(app.textOfId('day-card-name')).toBe(name);
-        if (percent) expect(app.textOfId('day-card-percent')).toBe(percent);
-        if (truePercent) expect(app.textOf(card())).toContain(`${truePercent} from its true`);
-        if (eventAt) expect(minutesFrom(app.textOfId('day-card-event'), eventAt)).toBeLessThanOrEqual(2);
-    });
+    test.each(TRICKY_CARDS)(
+        '$date is $name',
+        async ({ date, name, percent, truePercent, eventAt }) => {
+            await app.launchAtCard(date);
+            expect(app.textOfId('day-card-name')).toBe(name);
+            if (percent) expect(app.textOfId('day-card-percent')).toBe(percent);
+            if (truePercent) expect(app.textOf(card())).toContain(`${truePercent} from its true`);
+            if (eventAt)
+                expect(minutesFrom(app.textOfId('day-card-event'), eventAt)).toBeLessThanOrEqual(2);
+        },
+    );
 
     test.each([
         ['Pacific/Kiritimati', '00:44 your time, Tue 23 Mar'],
@@ -53,7 +68,9 @@ describe('content', () => {
     ])('in %s the event has its local date', async (zone, localTime) => {
         setTimeZone(zone);
         await app.launchAtCard('2027-03-22');
-        expect(app.textOfId('day-card-event')).toBe(`Exact moment Full Moon 2027-03-22 10:44 UTC ${localTime}`);
+        expect(app.textOfId('day-card-event')).toBe(
+            `Exact moment Full Moon 2027-03-22 10:44 UTC ${localTime}`,
+        );
     });
 
     test('the explanation starts folded', async () => {
@@ -70,7 +87,7 @@ describe('changing day', () => {
         await app.launchAtCard('2026-12-31');
         await app.press('Next day');
         expect(app.cell('2027-01-01').props.accessibilityLabel).toMatch(/selected$/);
-        await app.press(/^Monday 4 January 2027, coefficient/);
+        await app.press(/, Mon 4 January 2027/);
         await app.press('Previous day');
         expect(shownDate()).toBe('Sunday 3 January 2027');
         await app.press(/^Next peak/);
@@ -131,7 +148,9 @@ describe('closing', () => {
 
     test('scrolled content keeps a downward drag for itself', async () => {
         await app.launchAtCard('2027-01-22');
-        fireEvent.scroll(screen.getByTestId('day-card-scroll'), { nativeEvent: { contentOffset: { y: 80 } } });
+        fireEvent.scroll(screen.getByTestId('day-card-scroll'), {
+            nativeEvent: { contentOffset: { y: 80 } },
+        });
         await app.wait(0);
         await pan('body-drag', { translationY: 200 });
         expect(sheetOffset()).toBe(0);
@@ -139,13 +158,16 @@ describe('closing', () => {
         expect(screen.queryByTestId('day-card')).toBeNull();
     });
 
-    test.each([0, 100, 210, 230])('reopening %d ms into the slide shows the new day', async (ms) => {
-        await app.launchAtCard('2027-01-22');
-        await app.press('Close');
-        await app.wait(ms);
-        await app.openCard('2027-01-05');
-        expect([shownDate(), sheetOffset()]).toEqual(['Tuesday 5 January 2027', 0]);
-    });
+    test.each([0, 100, 210, 230])(
+        'reopening %d ms into the slide shows the new day',
+        async (ms) => {
+            await app.launchAtCard('2027-01-22');
+            await app.press('Close');
+            await app.wait(ms);
+            await app.openCard('2027-01-05');
+            expect([shownDate(), sheetOffset()]).toEqual(['Tuesday 5 January 2027', 0]);
+        },
+    );
 
     test('neither a tap nor a drag can hold back a card that is closing', async () => {
         await app.launchAtCard('2027-01-22');
@@ -160,9 +182,16 @@ describe('closing', () => {
 describe('for everyone', () => {
     test('it is a named modal dialog, with spoken values', async () => {
         await app.launchAtCard('2027-01-22');
-        expect(screen.getByLabelText('Moon and tide on Friday 22 January 2027').props).toMatchObject({ role: 'dialog', accessibilityViewIsModal: true });
-        expect(screen.getByRole('meter')).toHaveAccessibilityValue({ min: 40, max: 120, now: 119, text: /^119, Spring/ });
-        expect(app.button('Tuesday 19 January 2027, coefficient 107, Spring')).toBeEnabled();
+        expect(
+            screen.getByLabelText('Moon and tide on Friday 22 January 2027').props,
+        ).toMatchObject({ role: 'dialog', accessibilityViewIsModal: true });
+        expect(screen.getByRole('meter')).toHaveAccessibilityValue({
+            min: 40,
+            max: 120,
+            now: 119,
+            text: /^119, Spring/,
+        });
+        expect(app.button('Coefficient 107, Tue 19 January 2027, Spring')).toBeEnabled();
     });
 
     test('a change of day is announced, and the opening day is not', async () => {
@@ -184,12 +213,15 @@ describe('for everyone', () => {
         expect(lastFocused().testID).toBe('day-2027-02-01');
     });
 
-    test.each([false, true])('with reduced motion %p, the sheet slides or not', async (isReduced) => {
-        setReducedMotion(isReduced);
-        await app.launch();
-        await app.goTo('Calendar');
-        await app.tap(app.cell('2027-01-22'));
-        await app.wait(40);
-        expect(sheetOffset() === 0).toBe(isReduced);
-    });
+    test.each([false, true])(
+        'with reduced motion %p, the sheet slides or not',
+        async (isReduced) => {
+            setReducedMotion(isReduced);
+            await app.launch();
+            await app.goTo('Calendar');
+            await app.tap(app.cell('2027-01-22'));
+            await app.wait(40);
+            expect(sheetOffset() === 0).toBe(isReduced);
+        },
+    );
 });

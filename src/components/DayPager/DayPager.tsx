@@ -35,6 +35,7 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
                     ref={titleRef}
                     accessible
                     role="heading"
+                    aria-level={2}
                     aria-label={`${spokenDayText(day)}. ${MOMENT}`}
                     tabIndex={-1}
                     style={styles.title}

@@ -10,32 +10,29 @@ export interface MoonDiscProps {
     size: number;
 }
 
-// The rim keeps a new moon visible. It lies half over the disc's edge, where it also hides the
-// fringe that smoothing leaves between shapes with the same outline.
 const RIM_WIDTH = 1;
 
 export default function MoonDisc({ phaseAngleDeg, hemisphere, size }: MoonDiscProps): ReactElement {
     const { litSide, terminatorWidth, gibbous } = discShapeOf(phaseAngleDeg, hemisphere);
-    const centre = size / 2;
-    const radius = centre - RIM_WIDTH / 2;
+    const r = size / 2;
     const sweep = litSide === 'right' ? 1 : 0;
-    const litHalf = `M${centre} ${centre - radius}A${radius} ${radius} 0 0 ${sweep} ${centre} ${centre + radius}Z`;
     return (
-        <Svg width={size} height={size}>
-            <Circle cx={centre} cy={centre} r={radius} fill={colors.moonDark} />
-            <Path d={litHalf} fill={colors.moonLit} />
+        <Svg aria-hidden width={size} height={size}>
+            <Circle cx={r} cy={r} r={r} fill={colors.moonDark} />
+            <Path d={`M${r} 0A${r} ${r} 0 0 ${sweep} ${r} ${size}Z`} fill={colors.moonLit} />
             {/* A whole ellipse covers the half's straight edge, so no seam can show. */}
             <Ellipse
-                cx={centre}
-                cy={centre}
-                rx={radius * terminatorWidth}
-                ry={radius}
+                cx={r}
+                cy={r}
+                rx={r * terminatorWidth}
+                ry={r}
                 fill={gibbous ? colors.moonLit : colors.moonDark}
             />
+            {/* Keeps a new moon visible. Being the lit colour, it takes nothing from a crescent. */}
             <Circle
-                cx={centre}
-                cy={centre}
-                r={radius}
+                cx={r}
+                cy={r}
+                r={r - RIM_WIDTH / 2}
                 fill="none"
                 stroke={colors.moonRim}
                 strokeWidth={RIM_WIDTH}

@@ -26,7 +26,12 @@ export default function Screen({
             style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
         >
             <View style={[layout.column, styles.header]}>
-                <Text role="heading" aria-live="polite" style={[typography.title, styles.title]}>
+                <Text
+                    role="heading"
+                    aria-level={1}
+                    aria-live="polite"
+                    style={[typography.title, styles.title]}
+                >
                     {title}
                 </Text>
                 <View style={styles.actions}>{actions}</View>

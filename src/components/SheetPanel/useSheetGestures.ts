@@ -29,7 +29,7 @@ const SLOP = 10;
 const CLOSE_DISTANCE = 120;
 const SWIPE_DISTANCE = 50;
 const FLICK_DISTANCE = 30;
-const FLICK_SPEED = 800;
+const FLICK_SPEED = 700;
 const SWAY_PER_POINT = 0.25;
 
 /** Whether a drag went far enough, or ended in a flick, and was not being taken back. */

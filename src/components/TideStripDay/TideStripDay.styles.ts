@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
         paddingHorizontal: 3,
         borderRadius: radii.field,
     },
+    wideDay: { minWidth: '24.9%' },
     chosenDay: { backgroundColor: colors.raised },
     bar: { width: 24, borderRadius: 4, backgroundColor: colors.accentMuted },
     chosenBar: { backgroundColor: colors.accent },

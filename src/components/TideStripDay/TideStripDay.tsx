@@ -11,6 +11,8 @@ import { styles } from './TideStripDay.styles';
 
 interface TideStripDayProps extends TideDay {
     isChosen: boolean;
+    /** Four to a row instead of seven. */
+    isWide: boolean;
     onChoose: (day: EpochDay) => void;
 }
 
@@ -19,6 +21,7 @@ const TALLEST_BAR = 44;
 
 export default memo(function TideStripDay({
     isChosen,
+    isWide,
     onChoose,
     ...tide
 }: TideStripDayProps): ReactElement {
@@ -30,7 +33,7 @@ export default memo(function TideStripDay({
             aria-label={spokenTideText(tide) + (isChosen ? ', selected' : '')}
             disabled={!inRange}
             onPress={() => onChoose(day)}
-            style={[styles.day, isChosen && styles.chosenDay]}
+            style={[styles.day, isWide && styles.wideDay, isChosen && styles.chosenDay]}
         >
             <Text style={[typography.note, { marginTop: TALLEST_BAR - height }, emphasis]}>
                 {coefficient}

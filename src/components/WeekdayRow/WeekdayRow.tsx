@@ -1,5 +1,6 @@
-import { memo, type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, Text, View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { useIsCrowded } from '@/hooks/useIsCrowded';
 import { weekdayName } from '@/text/dateNames';
 import { typography } from '@/tokens';
 import { styles } from './WeekdayRow.styles';
@@ -11,19 +12,12 @@ const MAX_ROW_HEIGHT = 26;
 
 /** Hidden from screen readers, since each cell speaks its own weekday. */
 export default memo(function WeekdayRow(): ReactElement {
-    const [width, setWidth] = useState<'short' | 'narrow'>('short');
-
-    function shortenIfCrowded({ nativeEvent }: LayoutChangeEvent): void {
-        if (nativeEvent.layout.height > MAX_ROW_HEIGHT) {
-            setWidth('narrow');
-        }
-    }
-
+    const [isCrowded, onLayout] = useIsCrowded(MAX_ROW_HEIGHT);
     return (
-        <View aria-hidden testID="weekdays" style={styles.row} onLayout={shortenIfCrowded}>
+        <View aria-hidden testID="weekdays" style={styles.row} onLayout={onLayout}>
             {WEEKDAYS.map((weekday) => (
                 <Text key={weekday} style={[typography.note, styles.name]}>
-                    {weekdayName(weekday, width)}
+                    {weekdayName(weekday, isCrowded ? 'narrow' : 'short')}
                 </Text>
             ))}
         </View>

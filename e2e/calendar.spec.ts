@@ -1,0 +1,89 @@
+import { minutesFrom, TRICKY_CARDS, WORKED_DAYS } from '../test/cases';
+import { type App, centreOf, expect, test } from './app';
+
+async function expectFigures(app: App, name: string, percent: number, coefficient: number) {
+    await expect(app.id('day-card-name')).toHaveText(name);
+    await expect(app.id('day-card-percent')).toHaveText(`${percent}%`);
+    await expect(app.id('day-card-coefficient')).toHaveText(`${coefficient}`);
+}
+
+for (const { date, name, percent, coefficient } of WORKED_DAYS) {
+    test(`worked day ${date}`, async ({ app }) => {
+        await app.launchAtCard(date);
+        await expectFigures(app, name, percent, coefficient);
+    });
+}
+
+test('days that other moon apps get wrong', async ({ app }) => {
+    for (const { date, name, percent, eventAt } of TRICKY_CARDS) {
+        await app.launchAtCard(date);
+        await expect(app.id('day-card-name')).toHaveText(name);
+        if (percent) await expect(app.id('day-card-percent')).toHaveText(percent);
+        if (eventAt)
+            expect(
+                minutesFrom(await app.id('day-card-event').innerText(), eventAt),
+            ).toBeLessThanOrEqual(2);
+    }
+});
+
+test('a month that starts on Sunday has six rows', async ({ app }) => {
+    await app.launch({ now: '2027-08-14T12:00Z' });
+    await app.goTo('Calendar');
+    const places = await Promise.all((await app.cells().all()).map(centreOf));
+    expect(new Set(places.map(({ y }) => y)).size).toBe(6);
+    expect(places[0].x).toBe(Math.max(...places.map(({ x }) => x)));
+});
+
+test.describe(() => {
+    test.use({ timezoneId: 'Pacific/Pago_Pago' });
+    test('far west of UTC, a tap opens its own day, and events have their local date', async ({
+        app,
+    }) => {
+        await app.launchAtCard('2024-09-28');
+        await app.expectCardOn('2024-09-28');
+        await expectFigures(app, 'Waning Crescent', 21, 78);
+        await app.launchAtCard('2027-03-22');
+        await expect(app.id('day-card-event')).toContainText(
+            '10:44 UTC23:44 your time, Sun 21 Mar',
+        );
+    });
+});
+
+test.describe(() => {
+    test.use({ timezoneId: 'Asia/Bangkok' });
+    test('dates before 1970 hold in a zone that kept local mean time', async ({ app }) => {
+        await app.launchAtCard('1900-01-31');
+        await expectFigures(app, 'New Moon', 1, 119);
+    });
+});
+
+test.describe(() => {
+    test.use({ timezoneId: 'America/Santiago' });
+    test('no day is lost where midnight is skipped', async ({ app }) => {
+        await app.launch({ now: '2026-09-06T04:00Z' });
+        await app.goTo('Calendar');
+        await expect(app.cells()).toHaveCount(30);
+        expect((await centreOf(app.cell('2026-09-06'))).x).toBeCloseTo(
+            (await centreOf(app.text('Sun'))).x,
+            0,
+        );
+    });
+});
+
+for (const [locale, january] of [
+    ['th-TH', 'มกราคม'],
+    ['fa-IR', 'ژانویه'],
+    ['ar-EG', 'يناير'],
+    ['de-DE', 'Januar'],
+]) {
+    test.describe(() => {
+        test.use({ locale });
+        test(`${locale} has Gregorian January 2027 and the digits 0–9`, async ({ app, page }) => {
+            await app.launchAtCard('2027-01-22');
+            await expect(app.heading).toHaveText(`${january} 2027`);
+            await expect(app.id('day-card-date')).toContainText(`22 ${january} 2027`);
+            await expectFigures(app, 'Full Moon', 100, 119);
+            expect(await page.locator('body').innerText()).not.toMatch(/(?![0-9])\p{Nd}/u);
+        });
+    });
+}

@@ -1,0 +1,93 @@
+import { type App, centreOf, expect, test } from './app';
+
+async function launchAtPredict(app: App, now?: string) {
+    await app.launch({ now });
+    await app.goTo('Predict');
+}
+
+async function expectMoment(app: App, date: string, time: string, utc: string) {
+    await expect(app.field('Date')).toHaveValue(date);
+    await expect(app.field('Time')).toHaveValue(time);
+    await expect(app.id('prediction-utc')).toContainText(`${utc} UTC`);
+}
+
+test.describe('in New York', () => {
+    test.use({ timezoneId: 'America/New_York' });
+
+    test('a skipped time resolves forward, in the fields too', async ({ app }) => {
+        await launchAtPredict(app);
+        await app.field('Date').fill('2027-03-14');
+        await app.field('Time').fill('02:30');
+        await expectMoment(app, '2027-03-14', '03:30', '2027-03-14 07:30');
+    });
+
+    test('a repeated time means the one still to come', async ({ app }) => {
+        await launchAtPredict(app, '2027-11-07T05:30Z');
+        await expectMoment(app, '2027-11-07', '01:00', '2027-11-07 06:00');
+        await app.field('Time').fill('01:45');
+        await expectMoment(app, '2027-11-07', '01:45', '2027-11-07 05:45');
+    });
+});
+
+test.describe('in Kathmandu', () => {
+    test.use({ timezoneId: 'Asia/Kathmandu' });
+
+    test('23:30 on 31 December starts on the whole hour of the new year', async ({ app }) => {
+        await launchAtPredict(app, '2027-12-31T23:30+05:45');
+        await expectMoment(app, '2028-01-01', '00:00', '2027-12-31 18:15');
+    });
+});
+
+test('the last minute of 2100 is allowed, and its events run on into 2101', async ({ app }) => {
+    await launchAtPredict(app, '2100-12-31T23:30Z');
+    await expectMoment(app, '2100-12-31', '23:59', '2100-12-31 23:59');
+    await expect(app.eventRows()).toHaveText(Array(4).fill(/2101-01-/));
+});
+
+test('an empty or out-of-range entry gets a message and keeps the result', async ({
+    app,
+    page,
+}) => {
+    await launchAtPredict(app);
+    await app.field('Date').fill('2030-05-05');
+    for (const [field, text, message] of [
+        ['Time', '', 'Enter a complete time'],
+        ['Date', '', 'Enter a complete, valid date'],
+        ['Date', '2101-01-01', 'Enter a complete time'],
+        ['Time', '10:00', 'Choose a date no later than 2100-12-31'],
+        ['Date', '1899-12-31', 'Choose a future moment'],
+    ]) {
+        await app.field(field).fill(text);
+        await expect(page.getByRole('alert')).toHaveText(message);
+        await expect(app.id('prediction-utc')).toContainText('2030-05-05 10:00 UTC');
+    }
+});
+
+test('a date can be typed key by key', async ({ app, page }) => {
+    await launchAtPredict(app);
+    await app.field('Date').focus();
+    await page.keyboard.type('070720');
+    await expect(page.getByRole('alert')).toHaveText('Enter a complete, valid date');
+    await page.keyboard.type('31');
+    await expectMoment(app, '2031-07-07', '10:00', '2031-07-07 10:00');
+});
+
+test('the slider saves on release and on each arrow key', async ({ app, page }) => {
+    await launchAtPredict(app);
+    const slider = app.field('Latitude');
+    await app.drag(
+        await centreOf(slider),
+        { x: 190, y: 0 },
+        {
+            beforeRelease: async () => {
+                await expect(app.text('90° N')).toBeVisible();
+                expect((await app.storedSettings()).latitudeDeg).toBe(0);
+            },
+        },
+    );
+    await expect.poll(app.storedSettings).toMatchObject({ latitudeDeg: 90 });
+    await slider.press('ArrowLeft');
+    await page.keyboard.press('ArrowLeft');
+    await expect(slider).toHaveAttribute('aria-valuetext', '88° N');
+    await expect.poll(app.storedSettings).toMatchObject({ latitudeDeg: 88 });
+});

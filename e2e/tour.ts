@@ -1,0 +1,38 @@
+import { type App, expect } from './app';
+import { answer } from './quiz';
+
+/** Visits every view of a launched app, and calls `look` at each. */
+export async function tour(app: App, look: (view: string) => Promise<unknown>) {
+    await look('Today');
+    await app.goTo('Calendar');
+    await look('Calendar');
+    await app.cells().last().click();
+    await app.cardAtRest();
+    await look('card');
+    await app.button(/How this is worked out/).click();
+    await app.button('Previous day').click();
+    await look('unfolded card');
+    await app.button('Close').click();
+
+    await app.goTo('Predict');
+    await app.field('Latitude').fill('-65');
+    await look('Predict');
+    await app.field('Time').fill('00:00');
+    await look('Predict with an error');
+
+    await app.goTo('Quiz');
+    await look('quiz start');
+    await app.button('Start').click();
+    await look('quiz round');
+    await app.button('New quiz').click();
+    await expect(app.page.getByRole('dialog')).toBeVisible();
+    await look('confirmation');
+    await app.button('Cancel').click();
+    for (let round = 1; round <= 10; round++) {
+        await expect(app.text(`Round ${round}/10`)).toBeVisible();
+        await answer(app, round > 1);
+        if (round === 1) await look('quiz reveal');
+    }
+    await expect(app.text('New best!')).toBeVisible();
+    await look('quiz result');
+}
