@@ -12,7 +12,6 @@ const config: ExpoConfig = {
     version: '1.0.0',
     orientation: 'portrait',
     icon: './assets/icons/icon.png',
-    backgroundColor: SCREEN_COLOR,
     ios: {
         bundleIdentifier: APPLICATION_ID,
         supportsTablet: true,
@@ -22,6 +21,7 @@ const config: ExpoConfig = {
     },
     android: {
         package: APPLICATION_ID,
+        backgroundColor: SCREEN_COLOR,
         adaptiveIcon: {
             foregroundImage: './assets/icons/android-adaptive-icon.png',
             backgroundColor: SCREEN_COLOR,

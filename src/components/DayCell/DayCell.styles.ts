@@ -3,14 +3,12 @@ import { colors, spacing } from '@/tokens';
 
 export const styles = StyleSheet.create({
     // The gap between cells is each one's border, so that it still takes a tap.
+    place: { flex: 1, borderWidth: 2, borderColor: colors.screen },
     cell: {
-        flex: 1,
         alignItems: 'center',
         gap: spacing.tight,
         paddingTop: spacing.tight,
         paddingBottom: 8,
-        borderWidth: 2,
-        borderColor: colors.screen,
         borderRadius: 12,
         backgroundColor: colors.card,
     },

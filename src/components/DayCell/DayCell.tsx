@@ -43,6 +43,7 @@ export default memo(function DayCell({
             aria-label={label.filter(Boolean).join(', ')}
             onPress={(tap) => onOpen(day, tap)}
             style={[
+                styles.place,
                 styles.cell,
                 isSelected && styles.selected,
                 isToday && styles.today,

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Icon from '@/components/Icon/Icon';
@@ -12,7 +12,7 @@ interface FoldOutProps {
     paragraphs: readonly string[];
 }
 
-export default function FoldOut({ title, paragraphs }: FoldOutProps): ReactElement {
+export default memo(function FoldOut({ title, paragraphs }: FoldOutProps): ReactElement {
     const timing = useTiming();
     const [isOpen, setOpen] = useState(false);
     const turn = useSharedValue(0);
@@ -46,4 +46,4 @@ export default function FoldOut({ title, paragraphs }: FoldOutProps): ReactEleme
             )}
         </View>
     );
-}
+});
