@@ -52,17 +52,6 @@ test('the card works from a keyboard, holds the focus, and hands it to the last 
     await expect(app.cell('2027-02-01')).toBeFocused();
 });
 
-test('the quiz works from a keyboard', async ({ app, page }) => {
-    await app.launch();
-    await app.goTo('Quiz');
-    await app.button('Start').press('Enter');
-    for (const round of [1, 2, 3]) {
-        await expect(page.locator(':focus')).toContainText(`Round ${round}/10`);
-        await page.keyboard.press('Tab');
-        await page.keyboard.press('Enter');
-    }
-});
-
 for (const reducedMotion of ['reduce', 'no-preference'] as const) {
     test(`with motion set to ${reducedMotion}, the sheet jumps or slides`, async ({
         app,

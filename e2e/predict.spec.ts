@@ -91,3 +91,41 @@ test('the slider saves on release and on each arrow key', async ({ app, page }) 
     await expect(slider).toHaveAttribute('aria-valuetext', '88° N');
     await expect.poll(app.storedSettings).toMatchObject({ latitudeDeg: 88 });
 });
+
+test('typing a refused moment leaves the result as it was before the typing', async ({
+    app,
+    page,
+}) => {
+    await launchAtPredict(app);
+    await app.field('Date').fill('2027-07-15');
+    await app.field('Date').blur();
+    // Either way round, this passes through a day late in 2027.
+    await app.field('Date').pressSequentially('12122025');
+    await expect(page.getByRole('alert')).toHaveText('Choose a future moment');
+    await app.field('Date').blur();
+    await expect(app.id('prediction-utc')).toContainText('2027-07-15 10:00 UTC');
+});
+
+test('deleting part of a typed date keeps its result', async ({ app }) => {
+    await launchAtPredict(app);
+    await app.field('Date').pressSequentially('07072031');
+    await app.page.keyboard.press('Backspace');
+    await expectMoment(app, '', '10:00', '2031-07-07 10:00');
+});
+
+test.describe('on the night that London skips 01:00', () => {
+    test.use({ timezoneId: 'Europe/London' });
+
+    test('typing passes through the skipped hour, and resolves only when it is done', async ({
+        app,
+    }) => {
+        await launchAtPredict(app);
+        await app.field('Date').fill('2027-03-28');
+        await app.field('Time').pressSequentially('1130');
+        await app.field('Time').blur();
+        await expectMoment(app, '2027-03-28', '11:30', '2027-03-28 10:30');
+        await app.field('Time').pressSequentially('0115');
+        await app.page.keyboard.press('Enter');
+        await expectMoment(app, '2027-03-28', '02:15', '2027-03-28 01:15');
+    });
+});

@@ -32,8 +32,10 @@ export async function restart() {
     await launch({ now: new Date().toISOString() });
 }
 
+export const TAP = { nativeEvent: { pageX: 100, pageY: 100 } };
+
 export async function tap(element: Element) {
-    fireEvent.press(element);
+    fireEvent.press(element, TAP);
     await wait(0);
 }
 

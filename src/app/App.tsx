@@ -5,6 +5,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashScreen from '@/components/CrashScreen/CrashScreen';
+import TapShield from '@/components/TapShield/TapShield';
 import Toast from '@/components/Toast/Toast';
 import { loadSettings, useSettings } from '@/stores/settings';
 import { colors, layout } from '@/tokens';
@@ -29,6 +30,7 @@ export default function App(): ReactElement {
                     {isLoaded && <Tabs />}
                 </ErrorBoundary>
                 <Toast />
+                <TapShield />
             </SafeAreaProvider>
         </View>
     );

@@ -53,7 +53,6 @@ export default function CalendarScreen(): ReactElement {
                     day={selectedDay}
                     hemisphere={hemisphere}
                     isOpen={calendar.isCardOpen}
-                    openedAt={calendar.openedAt}
                     onChoose={calendar.chooseDay}
                     onStep={calendar.stepDay}
                     onClose={calendar.closeCard}

@@ -28,7 +28,7 @@ test('a double tap scores and vibrates once, even before the buttons have locked
     const vibrate = jest.spyOn(Vibration, 'vibrate');
     await startQuiz();
     const option = app.quizOption(true);
-    await act(async () => [1, 2].forEach(() => fireEvent.press(option)));
+    await act(async () => [1, 2].forEach(() => fireEvent.press(option, app.TAP)));
     await app.wait(5000);
     expect([shows('Round 2/10'), shows('Score: 1')]).toEqual([true, true]);
     expect(vibrate).toHaveBeenCalledTimes(1);

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import Icon from '@/components/Icon/Icon';
+import TabButton from '@/components/TabButton/TabButton';
 import { colors, sizes } from '@/tokens';
 import CalendarScreen from './CalendarScreen';
 import PredictScreen from './PredictScreen';
@@ -47,6 +48,7 @@ export default function Tabs(): ReactElement {
                 )}
                 screenOptions={{
                     headerShown: false,
+                    tabBarButton: (props) => <TabButton {...props} />,
                     tabBarActiveTintColor: colors.accentText,
                     tabBarInactiveTintColor: colors.secondaryText,
                     tabBarLabelPosition: 'below-icon',

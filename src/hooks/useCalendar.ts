@@ -1,19 +1,16 @@
 import { useMemo, useState } from 'react';
-import type { GestureResponderEvent } from 'react-native';
 import { selectedDayOf, stepMonth, viewOfDay, viewOfMonth } from '@/almanac/months';
-import type { TapPoint } from '@/components/TapShield/TapShield';
 import type { CalendarView, EpochDay } from '@/types/calendar';
 
 interface CalendarState {
     /** Null until the user moves, and until then the view follows today's month. */
     view: CalendarView | null;
     isCardOpen: boolean;
-    openedAt: TapPoint | null;
 }
 
 /** These keep their identity, so that cells and gestures need not update with each day. */
 interface CardActions {
-    openDay: (day: EpochDay, tap?: GestureResponderEvent) => void;
+    openDay: (day: EpochDay) => void;
     chooseDay: (day: EpochDay) => void;
     stepDay: (step: number) => void;
     closeCard: () => void;
@@ -28,7 +25,6 @@ export function useCalendar(today: EpochDay): Calendar {
     const [state, setState] = useState<CalendarState>({
         view: null,
         isCardOpen: false,
-        openedAt: null,
     });
     const todaysView = viewOfMonth(today);
 
@@ -42,8 +38,7 @@ export function useCalendar(today: EpochDay): Calendar {
                     : current;
             });
         return {
-            openDay: (day, tap) =>
-                setState({ view: viewOfDay(day), isCardOpen: true, openedAt: pointOf(tap) }),
+            openDay: (day) => setState({ view: viewOfDay(day), isCardOpen: true }),
             chooseDay: (day) => moveOpenCard(() => day),
             stepDay: (step) => moveOpenCard((from) => from + step),
             closeCard: () => setState((current) => ({ ...current, isCardOpen: false })),
@@ -58,12 +53,6 @@ export function useCalendar(today: EpochDay): Calendar {
             setState(({ view }) => ({
                 view: stepMonth(view ?? todaysView, step),
                 isCardOpen: false,
-                openedAt: null,
             })),
     };
-}
-
-/** A press by keyboard or screen reader has no position. */
-function pointOf(tap?: GestureResponderEvent): TapPoint | null {
-    return tap?.nativeEvent?.pageX ? { x: tap.nativeEvent.pageX, y: tap.nativeEvent.pageY } : null;
 }

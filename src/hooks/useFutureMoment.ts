@@ -2,12 +2,17 @@ import { useState } from 'react';
 import { checkMoment, defaultMoment, type MomentProblem } from '@/almanac/futureMoment';
 import { type LocalFields, localFieldsOf } from '@/almanac/localFields';
 
+/** A picker's choice is done at once. Typing passes through moments that nobody chose. */
+export type EditStage = 'firstKey' | 'laterKey' | 'done';
+
+export type ChangeMoment = (part: keyof LocalFields, text: string, stage: EditStage) => void;
+
 interface FutureMoment {
     fields: LocalFields;
-    /** The moment in the fields or, while they have a problem, the last one that had none. */
+    /** The moment in the fields or, while they have a problem, the last one chosen without. */
     instant: Date;
     problem: MomentProblem | null;
-    change: (part: keyof LocalFields, text: string) => void;
+    change: ChangeMoment;
 }
 
 /** Predict's date and time. Until the user enters one, it follows the clock. */
@@ -18,12 +23,16 @@ export function useFutureMoment(now: Date): FutureMoment {
     const check = checkMoment(fields, now);
     const instant = check.instant ?? lastValid;
 
-    function change(part: keyof LocalFields, text: string): void {
+    const change: ChangeMoment = (part, text, stage) => {
         const entered = { ...fields, [part]: text };
-        const valid = checkMoment(entered, now).instant;
-        // Reading the fields back shows where a time that a clock change skips has resolved to.
-        setEntry({ fields: valid ? localFieldsOf(valid) : entered, lastValid: valid ?? instant });
-    }
+        const chosen = stage === 'done' ? checkMoment(entered, now).instant : null;
+        setEntry(
+            chosen
+                ? // Reading the fields back shows where a skipped time has resolved to.
+                  { fields: localFieldsOf(chosen), lastValid: chosen }
+                : { fields: entered, lastValid: stage === 'laterKey' ? lastValid : instant },
+        );
+    };
 
     return { fields, instant, problem: check.problem, change };
 }

@@ -25,8 +25,19 @@ export const monthName = nameLookup(
     Array.from({ length: 12 }, (_, index) => dayOfDate(2024, index + 1, 15)),
 );
 
+export const WEEKDAYS: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+
 /** 0 is Monday, as 2024-01-01 was. */
 export const weekdayName = nameLookup(
     'weekday',
-    Array.from({ length: 7 }, (_, index) => dayOfDate(2024, 1, index + 1)),
+    WEEKDAYS.map((weekday) => dayOfDate(2024, 1, weekday + 1)),
 );
+
+/** The most letters that fit a seventh of a phone's width. */
+const COLUMN_LETTERS = 4;
+
+/** The short name, or the initial in languages whose short names are whole words. */
+export function columnWeekdayName(weekday: number): string {
+    const fits = WEEKDAYS.every((each) => weekdayName(each, 'short').length <= COLUMN_LETTERS);
+    return weekdayName(weekday, fits ? 'short' : 'narrow');
+}

@@ -1,4 +1,4 @@
-import { dateOfDay, localDayOf, MS_PER_MINUTE, weekdayOf } from '@/almanac/days';
+import { dateOfDay, isoDateOf, localDayOf, MS_PER_MINUTE, weekdayOf } from '@/almanac/days';
 import { localFieldsOf } from '@/almanac/localFields';
 import type { CalendarMonth, EpochDay } from '@/types/calendar';
 import { monthName, weekdayName } from './dateNames';
@@ -19,7 +19,12 @@ interface DayStyle {
 export function dayText(epochDay: EpochDay, style: DayStyle): string {
     const { year, month, day } = dateOfDay(epochDay);
     const weekday = weekdayName(weekdayOf(epochDay), style.weekday);
-    const text = `${weekday} ${day} ${monthName(month - 1, style.month)}`;
+    const name = monthName(month - 1, style.month);
+    // Japanese, Lithuanian and others number their months, and write the year first.
+    if (/\d/.test(name)) {
+        return `${weekday} ${isoDateOf(epochDay)}`;
+    }
+    const text = `${weekday} ${day} ${name}`;
     const isYearKnown = style.relativeTo !== undefined && dateOfDay(style.relativeTo).year === year;
     return isYearKnown ? text : `${text} ${year}`;
 }

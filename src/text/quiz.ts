@@ -6,10 +6,10 @@ export function bestScoreText(best: number | null): string {
     return `Best: ${best === null ? '—' : `${best}/${ROUND_COUNT}`}`;
 }
 
-/** What a screen reader hears of an answer or a result. */
-export function spokenOutcome({ state, rounds, current, score }: QuizSession): string {
-    if (state === 'revealing') {
-        return rounds[current].correct ? 'Right.' : `Wrong. It is ${rounds[current].target}.`;
+/** What a screen reader hears of an answer. */
+export function spokenOutcome({ state, rounds, current }: QuizSession): string {
+    if (state !== 'revealing') {
+        return '';
     }
-    return state === 'finished' ? `You scored ${score} out of ${ROUND_COUNT}.` : '';
+    return rounds[current].correct ? 'Right.' : `Wrong. It is ${rounds[current].target}.`;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { recordTap } from '@/stores/lastTap';
 import { styles } from './Backdrop.styles';
 
 interface BackdropProps {
@@ -17,7 +18,10 @@ export default function Backdrop({ onPress }: BackdropProps): ReactElement {
             accessible={false}
             tabIndex={NO_TAB_INDEX}
             testID="backdrop"
-            onPress={onPress}
+            onPress={(tap) => {
+                recordTap(tap);
+                onPress();
+            }}
             style={styles.backdrop}
         />
     );

@@ -6,7 +6,6 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import { CAPTION, minutesFrom, TRICKY_CARDS, WORKED_DAYS } from '@test/cases';
 import * as app from '@test/phone';
 import * as sheetPanel from '@/components/SheetPanel/SheetPanel';
-import { useTiming } from '@/stores/motion';
 
 const [[, setReducedMotion]] = jest
     .mocked(AccessibilityInfo.addEventListener)
@@ -31,7 +30,7 @@ async function pan(gesture: string, movement: object, state: State = State.END) 
     await app.wait(500);
 }
 
-afterEach(() => act(() => useTiming.setState(useTiming.getInitialState())));
+afterEach(() => act(() => setReducedMotion(false)));
 
 describe('content', () => {
     test.each(WORKED_DAYS)('worked day $date', async (day) => {
@@ -40,7 +39,7 @@ describe('content', () => {
         expect(app.textOfId('day-card-percent')).toBe(`${day.percent}%`);
         expect(app.textOfId('day-card-coefficient')).toBe(`${day.coefficient}`);
         expect(app.textOfId('day-card-chips')).toMatch(new RegExp(`^${day.band} .*${day.trend}$`));
-        const truePercent = parseFloat(app.textOf(screen.getByText(/from its true position/)));
+        const truePercent = parseFloat(app.textOf(card()).split('True position: ')[1]);
         expect(Math.abs(truePercent - day.truePercent)).toBeLessThan(0.1001);
         expect(app.textOfId('day-card-event')).toContain(day.eventName);
         expect(minutesFrom(app.textOfId('day-card-event'), day.eventAt)).toBeLessThanOrEqual(2);
@@ -56,7 +55,7 @@ describe('content', () => {
             await app.launchAtCard(date);
             expect(app.textOfId('day-card-name')).toBe(name);
             if (percent) expect(app.textOfId('day-card-percent')).toBe(percent);
-            if (truePercent) expect(app.textOf(card())).toContain(`${truePercent} from its true`);
+            if (truePercent) expect(app.textOf(card())).toContain(`True position: ${truePercent}`);
             if (eventAt)
                 expect(minutesFrom(app.textOfId('day-card-event'), eventAt)).toBeLessThanOrEqual(2);
         },

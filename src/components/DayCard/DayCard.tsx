@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { dayFiguresFor } from '@/almanac/dayFigures';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
 import DayEvent from '@/components/DayEvent/DayEvent';
@@ -8,7 +8,6 @@ import FoldOut from '@/components/FoldOut/FoldOut';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import NextPeak from '@/components/NextPeak/NextPeak';
 import Sheet from '@/components/Sheet/Sheet';
-import type { TapPoint } from '@/components/TapShield/TapShield';
 import TideStrip from '@/components/TideStrip/TideStrip';
 import TideSummary from '@/components/TideSummary/TideSummary';
 import { moveFocusTo } from '@/services/focus';
@@ -23,7 +22,6 @@ interface DayCardProps {
     day: EpochDay;
     hemisphere: Hemisphere;
     isOpen: boolean;
-    openedAt: TapPoint | null;
     onChoose: (day: EpochDay) => void;
     onStep: (step: number) => void;
     onClose: () => void;
@@ -42,12 +40,14 @@ export default function DayCard({
     ...sheet
 }: DayCardProps): ReactElement {
     const titleRef = useRef<View>(null);
+    const scrollRef = useRef<ScrollView>(null);
     const figures = dayFiguresFor(day);
     return (
         <Sheet
             {...sheet}
             testID="day-card"
             label={`Moon and tide on ${spokenDayText(day)}`}
+            scrollRef={scrollRef}
             preferredHeight={CARD_HEIGHT}
             onShow={() => moveFocusTo(titleRef.current)}
             onRequestClose={onClose}
@@ -64,7 +64,7 @@ export default function DayCard({
                 moon={figures.moon}
                 hemisphere={hemisphere}
                 notes={[
-                    `${figures.truePercent.toFixed(1)}% from its true position`,
+                    `True position: ${figures.truePercent.toFixed(1)}% lit`,
                     `${hemisphere} Hemisphere view`,
                 ]}
             />
@@ -74,7 +74,11 @@ export default function DayCard({
                 <TideStrip week={figures.week} chosenDay={day} onChoose={onChoose} />
                 <NextPeak peak={figures.nextPeak} chosenDay={day} onChoose={onChoose} />
             </View>
-            <FoldOut title="How this is worked out" paragraphs={EXPLANATION} />
+            <FoldOut
+                title="How this is worked out"
+                paragraphs={EXPLANATION}
+                scrollRef={scrollRef}
+            />
         </Sheet>
     );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement, type Ref } from 'react';
-import { type GestureResponderEvent, Text, type View } from 'react-native';
+import { Text, type View } from 'react-native';
 import { moonStateAt } from '@/almanac';
 import { dateOfDay, isoDateOf, noonOf } from '@/almanac/days';
 import MoonDisc from '@/components/MoonDisc/MoonDisc';
@@ -16,7 +16,7 @@ export interface DayCellProps {
     discSize: number;
     isToday: boolean;
     isSelected: boolean;
-    onOpen: (day: EpochDay, tap: GestureResponderEvent) => void;
+    onOpen: (day: EpochDay) => void;
     ref?: Ref<View>;
 }
 
@@ -41,7 +41,7 @@ export default memo(function DayCell({
             ref={ref}
             testID={`day-${isoDateOf(day)}`}
             aria-label={label.filter(Boolean).join(', ')}
-            onPress={(tap) => onOpen(day, tap)}
+            onPress={() => onOpen(day)}
             style={[
                 styles.place,
                 styles.cell,

@@ -1,6 +1,14 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import {
+    type ReactElement,
+    type ReactNode,
+    useEffect,
+    useEffectEvent,
+    useLayoutEffect,
+} from 'react';
 import { Modal, Platform, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import TapShield from '@/components/TapShield/TapShield';
+import { shieldLastTap } from '@/stores/lastTap';
 import { layout } from '@/tokens';
 
 interface ModalLayerProps {
@@ -23,6 +31,13 @@ export default function ModalLayer({
     onHidden,
     children,
 }: ModalLayerProps): ReactElement {
+    useLayoutEffect(() => {
+        if (visible) {
+            shieldLastTap();
+            return shieldLastTap;
+        }
+    }, [visible]);
+
     // Android's Modal has no onDismiss.
     const reportHidden = useEffectEvent(() => onHidden?.());
     useEffect(
@@ -54,6 +69,7 @@ export default function ModalLayer({
             {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
             <GestureHandlerRootView style={layout.root} {...nativeDialog}>
                 {children}
+                <TapShield />
             </GestureHandlerRootView>
         </Modal>
     );

@@ -1,4 +1,5 @@
 import type { LocalFields } from '@/almanac/localFields';
+import type { ChangeMoment } from '@/hooks/useFutureMoment';
 
 export interface MomentPickerProps {
     part: keyof LocalFields;
@@ -6,5 +7,5 @@ export interface MomentPickerProps {
     fields: LocalFields;
     now: Date;
     /** Not called when a picker is cancelled. */
-    onChange: (part: keyof LocalFields, text: string) => void;
+    onChange: ChangeMoment;
 }

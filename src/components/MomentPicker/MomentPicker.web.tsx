@@ -3,6 +3,7 @@ import { localFieldsOf } from '@/almanac/localFields';
 import { colors, radii, sizes, spacing } from '@/tokens';
 import type { MomentPickerProps } from './MomentPicker.types';
 import { pickerOptions } from './pickerOptions';
+import { useTyping } from './useTyping';
 
 const FIELD: CSSProperties = {
     boxSizing: 'border-box',
@@ -20,6 +21,14 @@ const FIELD: CSSProperties = {
 export default function MomentPicker(props: MomentPickerProps): ReactElement {
     const { part, label, fields, onChange } = props;
     const { minimumDate, maximumDate } = pickerOptions(props);
+    const typing = useTyping();
+
+    function finishTyping(): void {
+        if (typing.finish()) {
+            onChange(part, fields[part], 'done');
+        }
+    }
+
     return (
         <input
             type={part}
@@ -27,7 +36,11 @@ export default function MomentPicker(props: MomentPickerProps): ReactElement {
             value={fields[part]}
             min={minimumDate && localFieldsOf(minimumDate).date}
             max={maximumDate && localFieldsOf(maximumDate).date}
-            onChange={(event) => onChange(part, event.target.value)}
+            onKeyDown={(event) =>
+                event.key === 'Enter' ? finishTyping() : typing.onKeyDown(event)
+            }
+            onChange={(event) => onChange(part, event.target.value, typing.takeStage())}
+            onBlur={finishTyping}
             style={FIELD}
         />
     );

@@ -21,6 +21,6 @@ export function pickerOptions({ part, fields, now, onChange }: MomentPickerProps
         value: instantOfFields(fields),
         // Android's time picker ignores limits, so no time picker gets any: checkMoment decides.
         ...(part === 'date' && { minimumDate, maximumDate: last }),
-        onValueChange: (_event, picked) => onChange(part, localFieldsOf(picked)[part]),
+        onValueChange: (_event, picked) => onChange(part, localFieldsOf(picked)[part], 'done'),
     };
 }

@@ -1,13 +1,13 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { clamp } from '@/almanac/maths';
 import { ROUND_COUNT, standardAngleOf } from '@/almanac/quiz';
 import Confirmation from '@/components/Confirmation/Confirmation';
+import FocusOnArrival from '@/components/FocusOnArrival/FocusOnArrival';
 import PillButton from '@/components/PillButton/PillButton';
 import QuizOption from '@/components/QuizOption/QuizOption';
 import Screen from '@/components/Screen/Screen';
 import SpokenDisc from '@/components/SpokenDisc/SpokenDisc';
-import { moveFocusTo } from '@/services/focus';
 import { answerRound, endReveal, startQuiz } from '@/stores/quiz';
 import { layout, typography } from '@/tokens';
 import type { QuizSession } from '@/types/quiz';
@@ -27,10 +27,6 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
     const [isConfirming, setConfirming] = useState(false);
     const round = session.rounds[session.current];
 
-    // Locking the buttons takes the focus away, so each round hands it to its question.
-    const questionRef = useRef<View>(null);
-    useEffect(() => moveFocusTo(questionRef.current), [round.options]);
-
     // The timer belongs to one reveal, so it never fires into a new session or behind the dialog.
     useEffect(() => {
         if (session.state === 'revealing' && !isConfirming) {
@@ -44,7 +40,7 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
             title="Quiz"
             actions={<PillButton quiet text="New quiz" onPress={() => setConfirming(true)} />}
         >
-            <View ref={questionRef} accessible tabIndex={-1} style={styles.question}>
+            <FocusOnArrival key={round.index} style={styles.question}>
                 <View style={[layout.spread, styles.progress]}>
                     <Text style={typography.strong}>{`Round ${round.index}/${ROUND_COUNT}`}</Text>
                     <Text style={typography.body}>{`Score: ${session.score}`}</Text>
@@ -57,7 +53,7 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
                 <Text style={[typography.note, layout.centredText]}>
                     as seen from the Northern Hemisphere
                 </Text>
-            </View>
+            </FocusOnArrival>
             {round.options.map((name) => (
                 <QuizOption key={name} name={name} round={round} onChoose={answerRound} />
             ))}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import { ROUND_COUNT } from '@/almanac/quiz';
+import FocusOnArrival from '@/components/FocusOnArrival/FocusOnArrival';
 import Notice from '@/components/Notice/Notice';
 import PillButton from '@/components/PillButton/PillButton';
 import Screen from '@/components/Screen/Screen';
@@ -16,11 +17,13 @@ interface QuizResultProps {
 export default function QuizResult({ score, beatBest }: QuizResultProps): ReactElement {
     return (
         <Screen title="Quiz">
-            <Notice>
-                <Text style={typography.note}>Your score</Text>
-                <Text style={typography.figure}>{`${score}/${ROUND_COUNT}`}</Text>
-                {beatBest && <Text style={[typography.title, styles.newBest]}>New best!</Text>}
-            </Notice>
+            <FocusOnArrival>
+                <Notice>
+                    <Text style={typography.note}>Your score</Text>
+                    <Text style={typography.figure}>{`${score}/${ROUND_COUNT}`}</Text>
+                    {beatBest && <Text style={[typography.title, styles.newBest]}>New best!</Text>}
+                </Notice>
+            </FocusOnArrival>
             <PillButton text="Play again" onPress={startQuiz} />
         </Screen>
     );

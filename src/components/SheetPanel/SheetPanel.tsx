@@ -1,11 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/Backdrop/Backdrop';
-import TapShield, { type TapPoint } from '@/components/TapShield/TapShield';
 import { useTiming } from '@/stores/motion';
 import { layout, sizes, spacing } from '@/tokens';
 import { styles } from './SheetPanel.styles';
@@ -13,8 +12,7 @@ import { type SheetGestureHandlers, useSheetGestures } from './useSheetGestures'
 
 export interface SheetPanelProps extends SheetGestureHandlers {
     isOpen: boolean;
-    /** Where the tap that opened the sheet landed, if a tap did. */
-    openedAt: TapPoint | null;
+    scrollRef: Ref<ScrollView>;
     /** The height that the sheet takes at normal text size, if the window has room. */
     preferredHeight: number;
     onSlidOut: () => void;
@@ -26,7 +24,7 @@ export interface SheetPanelProps extends SheetGestureHandlers {
 
 export default function SheetPanel({
     isOpen,
-    openedAt,
+    scrollRef,
     preferredHeight,
     onSlidOut,
     header,
@@ -99,6 +97,7 @@ export default function SheetPanel({
                     <Animated.View collapsable={false} style={[styles.body, swaying]}>
                         <GestureDetector gesture={gestures.scroll}>
                             <ScrollView
+                                ref={scrollRef}
                                 testID={`${testID}-scroll`}
                                 bounces={false}
                                 overScrollMode="never"
@@ -118,7 +117,6 @@ export default function SheetPanel({
                     </Animated.View>
                 </GestureDetector>
             </Animated.View>
-            {openedAt && <TapShield point={openedAt} />}
         </View>
     );
 }

@@ -1,34 +1,21 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLastTap } from '@/stores/lastTap';
 import { styles } from './TapShield.styles';
 
-export interface TapPoint {
-    x: number;
-    y: number;
-}
-
-interface TapShieldProps {
-    point: TapPoint;
-}
-
-const DOUBLE_TAP_MS = 400;
-
 /**
- * Briefly covers the spot that was just tapped. The second half of a double tap would otherwise
- * land on whatever has appeared there, and close the sheet or change its day.
+ * Briefly covers the spot whose tap opened or closed a dialog. The second half of a double tap
+ * would otherwise land on whatever is there now, and close the card or answer a round.
  */
-export default function TapShield({ point }: TapShieldProps): ReactElement | null {
-    const [isUp, setUp] = useState(true);
-    useEffect(() => {
-        const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
-
-    return isUp ? (
-        <View
-            testID="tap-shield"
-            collapsable={false}
-            style={[styles.shield, { left: point.x, top: point.y }]}
-        />
-    ) : null;
+export default function TapShield(): ReactElement | null {
+    const point = useLastTap((tap) => (tap.isShielded ? tap.point : null));
+    return (
+        point && (
+            <View
+                testID="tap-shield"
+                collapsable={false}
+                style={[styles.shield, { left: point.x, top: point.y }]}
+            />
+        )
+    );
 }

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { dateOfDay, weekdayOf } from '@/almanac/days';
 import { shareOfScale } from '@/almanac/tide';
 import Tappable from '@/components/Tappable/Tappable';
-import { weekdayName } from '@/text/dateNames';
+import { columnWeekdayName } from '@/text/dateNames';
 import { spokenTideText } from '@/text/figures';
 import { typography } from '@/tokens';
 import type { EpochDay, TideDay } from '@/types/calendar';
@@ -47,7 +47,7 @@ export default memo(function TideStripDay({
                 ]}
             />
             <Text style={[typography.small, styles.date, emphasis]}>
-                {`${weekdayName(weekdayOf(day), 'short')}\n${dateOfDay(day).day}`}
+                {`${columnWeekdayName(weekdayOf(day))}\n${dateOfDay(day).day}`}
             </Text>
         </Tappable>
     );

@@ -1,11 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useIsCrowded } from '@/hooks/useIsCrowded';
-import { weekdayName } from '@/text/dateNames';
+import { columnWeekdayName, weekdayName, WEEKDAYS } from '@/text/dateNames';
 import { typography } from '@/tokens';
 import { styles } from './WeekdayRow.styles';
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
 /** Any taller, and the names have wrapped or grown too large for their columns. */
 const MAX_ROW_HEIGHT = 26;
@@ -17,7 +15,7 @@ export default memo(function WeekdayRow(): ReactElement {
         <View aria-hidden testID="weekdays" style={styles.row} onLayout={onLayout}>
             {WEEKDAYS.map((weekday) => (
                 <Text key={weekday} style={[typography.note, styles.name]}>
-                    {weekdayName(weekday, isCrowded ? 'narrow' : 'short')}
+                    {isCrowded ? weekdayName(weekday, 'narrow') : columnWeekdayName(weekday)}
                 </Text>
             ))}
         </View>
