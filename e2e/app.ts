@@ -89,6 +89,12 @@ export class App {
         await expect(this.card).toHaveCount(0);
     }
 
+    async doubleTap(target: Locator) {
+        const { x, y } = await centreOf(target);
+        await this.page.mouse.dblclick(x, y, { delay: 20 });
+        await expect(this.id('tap-shield')).toHaveCount(0);
+    }
+
     /** Real touch events, so that the browser's own scrolling takes part. */
     async drag(
         from: Point,

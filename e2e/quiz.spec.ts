@@ -1,10 +1,4 @@
-import { type App, centreOf, expect, test } from './app';
-
-async function doubleTap(app: App, name: string) {
-    const { x, y } = await centreOf(app.button(name));
-    await app.page.mouse.dblclick(x, y, { delay: 40 });
-    await expect(app.id('tap-shield')).toHaveCount(0);
-}
+import { expect, test } from './app';
 
 for (const answer of ['Start again', 'Cancel']) {
     test(`double taps on New quiz and ${answer} reach nothing behind them`, async ({
@@ -14,10 +8,10 @@ for (const answer of ['Start again', 'Cancel']) {
         await page.setViewportSize({ width: 320, height: 568 });
         await app.launch();
         await app.goTo('Quiz');
-        await doubleTap(app, 'Start');
-        await doubleTap(app, 'New quiz');
+        await app.doubleTap(app.button('Start'));
+        await app.doubleTap(app.button('New quiz'));
         await expect(page.getByRole('dialog')).toBeVisible();
-        await doubleTap(app, answer);
+        await app.doubleTap(app.button(answer));
         expect(await app.id('quiz-option').first().isEnabled()).toBe(true);
         await expect(app.text('Round 1/10')).toBeVisible();
     });

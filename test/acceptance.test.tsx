@@ -78,7 +78,7 @@ test('6. Latitude persists', async () => {
     await app.restart();
     await app.goTo('Predict');
     expect(screen.getByText('34° S')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Latitude').props.value).toBe(-34);
+    expect(screen.getByTestId('latitude-slider').props.value).toBe(-34);
     expect(app.litSide(screen.getByTestId('prediction'))).toBe('left');
 });
 

@@ -109,7 +109,7 @@ export async function slider(
     event: 'SlidingStart' | 'ValueChange' | 'SlidingComplete',
     value: number,
 ) {
-    const native = screen.getByLabelText('Latitude');
+    const native = screen.getByTestId('latitude-slider');
     await act(async () => native.props[`onRNCSlider${event}`]({ nativeEvent: { value } }));
     await wait(0);
 }

@@ -53,8 +53,3 @@ export function noonOf(day: EpochDay): Date {
 export function isoDateOf(day: EpochDay): string {
     return noonOf(day).toISOString().slice(0, 10);
 }
-
-/** The date that the device's zone gives to an instant. */
-export function localDayOf(instant: Date): EpochDay {
-    return dayOfDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
-}

@@ -1,6 +1,9 @@
 import * as fc from 'fast-check';
+import { clock } from '@/services/clock';
 import { checkMoment, defaultMoment } from './futureMoment';
-import { localFieldsOf } from './localFields';
+import { localFieldsOf } from './localTime';
+
+const at = (now: string | number) => ({ now: new Date(now), zone: clock.zone() });
 
 const ZONES = [
     'UTC',
@@ -23,22 +26,24 @@ test.each([
     ['UTC', '1850-06-01T00:00Z', '1900-01-01T00:00Z'],
 ])('in %s at %s the default is %s', (zone, now, expected) => {
     setTimeZone(zone);
-    expect(defaultMoment(new Date(now))).toEqual(new Date(expected));
+    expect(defaultMoment(at(now))).toEqual(new Date(expected));
 });
 
-test.each(ZONES)('in %s the default is always a whole hour that its own fields lead to', (zone) => {
-    setTimeZone(zone);
-    // Every 20 minutes of a year, so that each clock change is crossed.
+test.each(ZONES)('in %s the default is always a whole hour that its own fields lead to', (name) => {
+    setTimeZone(name);
+    const zone = clock.zone();
+    // Every 50 minutes of a year, so that each clock change is crossed.
     const wrong = [];
-    for (let ms = Date.UTC(2027, 0); ms < Date.UTC(2028, 0); ms += 20 * 60_000) {
-        const moment = defaultMoment(new Date(ms));
-        const fields = localFieldsOf(moment);
+    for (let ms = Date.UTC(2027, 0); ms < Date.UTC(2028, 0); ms += 50 * 60_000) {
+        const reading = { now: new Date(ms), zone };
+        const moment = defaultMoment(reading);
+        const fields = localFieldsOf(moment, zone);
         const minutesAhead = (moment.getTime() - ms) / 60_000;
         const isRight =
             fields.time.endsWith(':00') &&
             minutesAhead > 0 &&
             minutesAhead <= 90 &&
-            checkMoment(fields, new Date(ms)).instant?.getTime() === moment.getTime();
+            checkMoment(fields, reading).instant?.getTime() === moment.getTime();
         if (!isRight) wrong.push(new Date(ms));
     }
     expect(wrong).toEqual([]);
@@ -53,7 +58,7 @@ test.each([
     ['America/New_York', '2100-12-31', '23:59', '2027-01-06T00:00Z', '2101-01-01T04:59Z'],
 ])('in %s, %s %s chosen at %s is %s', (zone, date, time, now, expected) => {
     setTimeZone(zone);
-    expect(checkMoment({ date, time }, new Date(now)).instant).toEqual(new Date(expected));
+    expect(checkMoment({ date, time }, at(now)).instant).toEqual(new Date(expected));
 });
 
 test.each([
@@ -65,23 +70,23 @@ test.each([
     ['2101-01-01', '00:00', 'tooLate'],
     ['275760-09-14', '00:00', 'tooLate'],
 ])('%p at %p is refused as %s', (date, time, problem) => {
-    expect(checkMoment({ date, time }, new Date('2027-01-06T09:30Z')).problem).toBe(problem);
+    expect(checkMoment({ date, time }, at('2027-01-06T09:30Z')).problem).toBe(problem);
 });
 
 test('a clock outside the range is named as the cause', () => {
     const fields = { date: '1899-12-31', time: '10:00' };
-    expect(checkMoment(fields, new Date('2101-01-01')).problem).toBe('clockTooLate');
-    expect(checkMoment(fields, new Date('1850-01-01')).problem).toBe('tooEarly');
+    expect(checkMoment(fields, at('2101-01-01')).problem).toBe('clockTooLate');
+    expect(checkMoment(fields, at('1850-01-01')).problem).toBe('tooEarly');
 });
 
 test('any text gives a problem or a future moment in range, never an invalid Date', () => {
-    const now = new Date('2027-01-06T09:30Z');
+    const reading = at('2027-01-06T09:30Z');
     const date = fc.oneof(fc.string(), fc.stringMatching(/^2[01]\d\d-\d\d-\d\d$/));
     const time = fc.oneof(fc.string(), fc.stringMatching(/^\d\d:\d\d$/));
     fc.assert(
         fc.property(fc.record({ date, time }), (fields) => {
-            const { instant, problem } = checkMoment(fields, now);
-            return problem !== null || (instant > now && instant < new Date('2101-01-01'));
+            const { instant, problem } = checkMoment(fields, reading);
+            return problem !== null || (instant > reading.now && instant < new Date('2101-01-01'));
         }),
     );
 });

@@ -1,37 +1,43 @@
-import { FIRST_DAY, isoDateOf, LAST_DAY, MS_PER_MINUTE } from './days';
-import { instantOfFields, type LocalFields, localFieldsOf } from './localFields';
+import type { ClockReading, Zone } from '@/types/calendar';
+import { FIRST_DAY, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE } from './days';
+import { instantsAtWall, type LocalFields, wallMsAt, wallMsOfFields } from './localTime';
 import { clamp } from './maths';
 
 export type MomentProblem =
     'incompleteDate' | 'incompleteTime' | 'past' | 'tooEarly' | 'tooLate' | 'clockTooLate';
 
-export type MomentCheck =
-    { instant: Date; problem: null } | { instant: null; problem: MomentProblem };
+type MomentCheck = { instant: Date; problem: null } | { instant: null; problem: MomentProblem };
 
-/** The first and last minutes of the range, by the local calendar. */
-export function momentLimits(): { first: Date; last: Date } {
-    return {
-        first: instantOfFields({ date: isoDateOf(FIRST_DAY), time: '00:00' }),
-        last: instantOfFields({ date: isoDateOf(LAST_DAY), time: '23:59' }),
-    };
+const MS_PER_HOUR = 60 * MS_PER_MINUTE;
+
+// The range is by the local calendar.
+const FIRST_WALL_MS = FIRST_DAY * MS_PER_DAY;
+const LAST_WALL_MS = (LAST_DAY + 1) * MS_PER_DAY - MS_PER_MINUTE;
+
+export function lastMoment(zone: Zone): Date {
+    return instantsAtWall(LAST_WALL_MS, zone)[0];
+}
+
+export function nearestMomentInRange(instant: Date, zone: Zone): Date {
+    const wallMs = wallMsAt(instant, zone);
+    const nearest = clamp(wallMs, FIRST_WALL_MS, LAST_WALL_MS);
+    return nearest === wallMs ? instant : instantsAtWall(nearest, zone)[0];
 }
 
 /** The next whole hour of local time strictly after now, or the nearest minute in range. */
-export function defaultMoment(now: Date): Date {
-    // Stepping through real minutes copes with any offset and any clock change.
-    let ms = Math.floor(now.getTime() / MS_PER_MINUTE) * MS_PER_MINUTE;
-    do {
-        ms += MS_PER_MINUTE;
-    } while (new Date(ms).getMinutes() !== 0);
-    const { first, last } = momentLimits();
-    return new Date(clamp(ms, first.getTime(), last.getTime()));
+export function defaultMoment({ now, zone }: ClockReading): Date {
+    // A clock change can bring this hour round again, or skip the next one.
+    const thisHour = Math.floor(wallMsAt(now, zone) / MS_PER_HOUR);
+    const wholeHours = [0, 1, 2]
+        .flatMap((later) => instantsAtWall((thisHour + later) * MS_PER_HOUR, zone))
+        .filter((instant) => instant > now && wallMsAt(instant, zone) % MS_PER_HOUR === 0);
+    return nearestMomentInRange(new Date(Math.min(...wholeHours.map(Number))), zone);
 }
 
 /** The one place that decides whether a date and time can be predicted. */
-export function checkMoment(fields: LocalFields, now: Date): MomentCheck {
+export function checkMoment(fields: LocalFields, { now, zone }: ClockReading): MomentCheck {
     const refuse = (problem: MomentProblem): MomentCheck => ({ instant: null, problem });
-    const { first, last } = momentLimits();
-    if (now >= last) {
+    if (wallMsAt(now, zone) >= LAST_WALL_MS) {
         return refuse('clockTooLate');
     }
     // A browser pads a half-typed year with zeros.
@@ -41,24 +47,14 @@ export function checkMoment(fields: LocalFields, now: Date): MomentCheck {
     if (!/^\d\d:\d\d(:|$)/.test(fields.time)) {
         return refuse('incompleteTime');
     }
-    const instant = occurrenceStillToCome(instantOfFields(fields), now);
+    const wallMs = wallMsOfFields(fields);
     // Written so that a year too large for a Date is refused as well.
-    if (!(instant <= last)) {
+    if (!(wallMs <= LAST_WALL_MS)) {
         return refuse('tooLate');
     }
-    if (instant <= now) {
+    const instant = instantsAtWall(wallMs, zone).find((each) => each > now);
+    if (!instant) {
         return refuse('past');
     }
-    return instant < first ? refuse('tooEarly') : { instant, problem: null };
-}
-
-/** When clocks go back a time comes twice, and the second may be ahead when the first is past. */
-function occurrenceStillToCome(first: Date, now: Date): Date {
-    if (!(first <= now)) {
-        return first;
-    }
-    const hoursLater = new Date(first.getTime() + 3 * 60 * MS_PER_MINUTE);
-    const minutesGained = hoursLater.getTimezoneOffset() - first.getTimezoneOffset();
-    const second = new Date(first.getTime() + minutesGained * MS_PER_MINUTE);
-    return localFieldsOf(second).time === localFieldsOf(first).time ? second : first;
+    return wallMs < FIRST_WALL_MS ? refuse('tooEarly') : { instant, problem: null };
 }

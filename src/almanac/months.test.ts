@@ -1,5 +1,7 @@
 import { DAY_MS, epochDay } from '@test/oracle';
-import { dateOfDay, localDayOf } from './days';
+import { clock } from '@/services/clock';
+import { dateOfDay } from './days';
+import { localDayOf } from './localTime';
 import { canStepMonth, stepMonth, viewOfMonth, weeksOf } from './months';
 
 test('the 2,412 months hold every day once, each in its month and under its weekday', () => {
@@ -38,7 +40,11 @@ test.each([
     ['1899-12-31', 1900, 1],
     ['2101-01-01', 2100, 12],
 ])('a clock at %s opens the nearest month in range', (date, year, month) => {
-    expect(viewOfMonth(localDayOf(new Date(date)))).toEqual({ year, month, selectedDay: null });
+    expect(viewOfMonth(localDayOf(new Date(date), clock.zone()))).toEqual({
+        year,
+        month,
+        selectedDay: null,
+    });
 });
 
 test.each([
@@ -46,5 +52,5 @@ test.each([
     ['Pacific/Pago_Pago', '2027-01-21'],
 ])('the local day in %s', (zone, date) => {
     setTimeZone(zone);
-    expect(localDayOf(new Date('2027-01-22T10:30Z'))).toBe(epochDay(date));
+    expect(localDayOf(new Date('2027-01-22T10:30Z'), clock.zone())).toBe(epochDay(date));
 });

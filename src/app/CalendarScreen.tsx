@@ -1,23 +1,27 @@
 import { type ReactElement, useRef } from 'react';
 import type { View } from 'react-native';
-import { localDayOf } from '@/almanac/days';
+import { localDayOf } from '@/almanac/localTime';
 import { canStepMonth, selectedDayOf } from '@/almanac/months';
 import DayCard from '@/components/DayCard/DayCard';
 import MonthGrid from '@/components/MonthGrid/MonthGrid';
 import RoundButton from '@/components/RoundButton/RoundButton';
 import Screen from '@/components/Screen/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCalendar } from '@/hooks/useCalendar';
-import { useNow } from '@/hooks/useNow';
+import { useClock } from '@/hooks/useClock';
 import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
 import { monthText } from '@/text/dates';
 
 export default function CalendarScreen(): ReactElement {
-    const today = localDayOf(useNow());
+    const { now, zone } = useClock();
+    const today = localDayOf(now, zone);
     const hemisphere = useHemisphere();
     const { view, ...calendar } = useCalendar(today);
     const selectedDay = selectedDayOf(view);
     const selectedCellRef = useRef<View>(null);
+    // The card speaks for itself when it is what changed the month.
+    useAnnouncement(selectedDay === null ? monthText(view) : null);
 
     return (
         <>
@@ -51,6 +55,7 @@ export default function CalendarScreen(): ReactElement {
             {selectedDay !== null && (
                 <DayCard
                     day={selectedDay}
+                    zone={zone}
                     hemisphere={hemisphere}
                     isOpen={calendar.isCardOpen}
                     onChoose={calendar.chooseDay}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { disk } from '@test/fakeFileSystem';
 import * as app from '@test/phone';
 
@@ -67,10 +67,36 @@ test('the latitude shows during a drag and is saved on release', async () => {
     expect(disk.record.latitudeDeg).toBe(51);
 });
 
-test("a screen reader's change, made outside a drag, is saved too", async () => {
+test('a change outside a drag, by key or by screen reader, is saved too', async () => {
     await launchAtPredict();
-    await app.slider('ValueChange', -1);
-    expect(disk.record.latitudeDeg).toBe(-1);
+    await app.slider('ValueChange', -89);
+    expect(disk.record.latitudeDeg).toBe(-89);
+    for (const [actionName, latitude] of [
+        ['decrement', -90],
+        ['decrement', -90],
+        ['increment', -89],
+    ]) {
+        fireEvent(screen.getByRole('adjustable', { name: 'Latitude' }), 'accessibilityAction', {
+            nativeEvent: { actionName },
+        });
+        await app.wait(0);
+        expect(disk.record.latitudeDeg).toBe(latitude);
+    }
+});
+
+test("a change of zone takes effect within a minute, without Date's stale local getters", async () => {
+    const getters = (['getDate', 'getHours', 'getTimezoneOffset'] as const).map((getter) =>
+        jest.spyOn(Date.prototype, getter),
+    );
+    await launchAtPredict();
+    await app.pick('Time', new Date('2027-01-06T23:00Z'));
+    setTimeZone('Asia/Tokyo');
+    await app.wait(60_000);
+    expect(utc()).toBe('2027-01-06 14:00 UTC');
+    await app.goTo('Calendar');
+    await app.openCard('2027-01-22');
+    expect(app.textOfId('day-card-event')).toMatch(/ 12:(1\d) UTC 21:\1 your time/);
+    getters.forEach((getter) => expect(getter).not.toHaveBeenCalled());
 });
 
 test('a failed save shows a toast for a while, and the value holds on every tab', async () => {

@@ -5,12 +5,12 @@ import MomentFields from '@/components/MomentFields/MomentFields';
 import PredictionCard from '@/components/PredictionCard/PredictionCard';
 import Screen from '@/components/Screen/Screen';
 import { useFutureMoment } from '@/hooks/useFutureMoment';
-import { useNow } from '@/hooks/useNow';
+import { useClock } from '@/hooks/useClock';
 import { saveLatitude, useSettings } from '@/stores/settings';
 
 export default function PredictScreen(): ReactElement {
-    const now = useNow();
-    const { fields, instant, problem, change } = useFutureMoment(now);
+    const reading = useClock();
+    const { fields, instant, problem, change } = useFutureMoment(reading);
     const savedLatitude = useSettings(({ settings }) => settings.latitudeDeg);
     const [draftLatitude, setDraftLatitude] = useState<number | null>(null);
 
@@ -21,7 +21,7 @@ export default function PredictScreen(): ReactElement {
 
     return (
         <Screen title="Predict">
-            <MomentFields fields={fields} now={now} problem={problem} onChange={change} />
+            <MomentFields fields={fields} reading={reading} problem={problem} onChange={change} />
             <LatitudeField
                 value={savedLatitude}
                 draft={draftLatitude}

@@ -1,7 +1,7 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import Icon from '@/components/Icon/Icon';
@@ -26,7 +26,9 @@ const THEME: Theme = {
 };
 
 // On by default only on phones. Without it a browser's Tab key walks through the hidden tabs.
-enableScreens();
+if (Platform.OS === 'web') {
+    enableScreens();
+}
 
 const Tab = createBottomTabNavigator();
 

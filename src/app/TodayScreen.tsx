@@ -5,13 +5,13 @@ import EventList from '@/components/EventList/EventList';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import Screen from '@/components/Screen/Screen';
 import TideSummary from '@/components/TideSummary/TideSummary';
-import { useNow } from '@/hooks/useNow';
+import { useClock } from '@/hooks/useClock';
 import { useHemisphere } from '@/stores/settings';
 import { ageText } from '@/text/figures';
 import { layout } from '@/tokens';
 
 export default function TodayScreen(): ReactElement {
-    const now = useNow();
+    const { now } = useClock();
     const hemisphere = useHemisphere();
     const moon = moonStateAt(now);
     return (

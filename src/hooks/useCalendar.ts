@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { selectedDayOf, stepMonth, viewOfDay, viewOfMonth } from '@/almanac/months';
+import { shieldLastTap } from '@/stores/lastTap';
 import type { CalendarView, EpochDay } from '@/types/calendar';
 
 interface CalendarState {
@@ -39,7 +40,11 @@ export function useCalendar(today: EpochDay): Calendar {
             });
         return {
             openDay: (day) => setState({ view: viewOfDay(day), isCardOpen: true }),
-            chooseDay: (day) => moveOpenCard(() => day),
+            chooseDay: (day) => {
+                // The strip and the peak move on under the finger, so a double tap would overshoot.
+                shieldLastTap();
+                moveOpenCard(() => day);
+            },
             stepDay: (step) => moveOpenCard((from) => from + step),
             closeCard: () => setState((current) => ({ ...current, isCardOpen: false })),
         };

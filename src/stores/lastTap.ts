@@ -6,7 +6,7 @@ const DOUBLE_TAP_MS = 400;
 interface LastTap {
     /** Where a tap landed, for as long as a second could follow it. */
     point: { x: number; y: number } | null;
-    /** A dialog has come or gone since, so a second tap would hit something else. */
+    /** What was there has changed since, so a second tap would hit something else. */
     isShielded: boolean;
 }
 

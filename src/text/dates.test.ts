@@ -1,4 +1,5 @@
 import { epochDay } from '@test/oracle';
+import { clock } from '@/services/clock';
 import { localTimeText, utcText } from './dates';
 
 test.each([
@@ -16,5 +17,5 @@ test.each([
     ['Asia/Tokyo', '2100-12-31T14:59:40Z', '2100-12-31', /^00:00 your time, \S+ 1 \S+ 2101$/],
 ])('in %s, %s is rounded and dated locally', (zone, instant, day, text) => {
     setTimeZone(zone);
-    expect(localTimeText(instant, epochDay(day))).toMatch(text);
+    expect(localTimeText(instant, clock.zone(), epochDay(day))).toMatch(text);
 });

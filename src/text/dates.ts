@@ -1,6 +1,6 @@
-import { dateOfDay, isoDateOf, localDayOf, MS_PER_MINUTE, weekdayOf } from '@/almanac/days';
-import { localFieldsOf } from '@/almanac/localFields';
-import type { CalendarMonth, EpochDay } from '@/types/calendar';
+import { dateOfDay, isoDateOf, MS_PER_MINUTE, weekdayOf } from '@/almanac/days';
+import { localDayOf, localFieldsOf } from '@/almanac/localTime';
+import type { CalendarMonth, EpochDay, Zone } from '@/types/calendar';
 import { monthName, weekdayName } from './dateNames';
 
 /** "January 2027" */
@@ -49,8 +49,8 @@ export function utcText(instantUtc: string): string {
 }
 
 /** "13:18 your time, Fri 22 Jan". The date comes last so that right-to-left names keep order. */
-export function localTimeText(instantUtc: string, relativeTo: EpochDay): string {
+export function localTimeText(instantUtc: string, zone: Zone, relativeTo: EpochDay): string {
     const instant = halfMinuteAfter(instantUtc);
-    const date = nearbyDayText(localDayOf(instant), relativeTo);
-    return `${localFieldsOf(instant).time} your time, ${date}`;
+    const date = nearbyDayText(localDayOf(instant, zone), relativeTo);
+    return `${localFieldsOf(instant, zone).time} your time, ${date}`;
 }

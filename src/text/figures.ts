@@ -18,9 +18,9 @@ export function spokenTideText({ day, coefficient, band }: TideDay): string {
     return `Coefficient ${coefficient}, ${dayText(day, { weekday: 'short', month: 'long' })}, ${band}`;
 }
 
-export function spokenDaySummary({ day, moon }: DayFigures): string {
+export function spokenDaySummary({ day, moon, trend }: DayFigures): string {
     const lit = `${moon.phaseName}, ${moon.illuminationPct}% lit`;
-    return `${spokenDayText(day)}. ${lit}. Tidal coefficient ${moon.coefficient}, ${moon.band}.`;
+    return `${spokenDayText(day)}. ${lit}. Tidal coefficient ${moon.coefficient}, ${moon.band}, ${trend}.`;
 }
 
 /** Describes only the shape, so that it does not give away a quiz answer. */

@@ -40,3 +40,12 @@ export interface DayFigures {
     week: TideDay[];
     nextPeak: TideDay;
 }
+
+/** A time zone: how many ms its wall clock is ahead of UTC at an instant. */
+export type Zone = (instantMs: number) => number;
+
+/** What the device's clock said when it was last read. */
+export interface ClockReading {
+    now: Date;
+    zone: Zone;
+}

@@ -195,9 +195,11 @@ describe('for everyone', () => {
 
     test('a change of day is announced, and the opening day is not', async () => {
         await app.launchAtCard('2027-01-21');
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('January 2027');
+        jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
         await app.press('Next day');
         expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([
-            ['Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring.'],
+            ['Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring, Peak.'],
         ]);
     });
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, Text, View } from 'react-native';
 import { dayFiguresFor } from '@/almanac/dayFigures';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
 import DayEvent from '@/components/DayEvent/DayEvent';
@@ -13,13 +13,14 @@ import TideSummary from '@/components/TideSummary/TideSummary';
 import { moveFocusTo } from '@/services/focus';
 import { spokenDayText } from '@/text/dates';
 import { spokenDaySummary } from '@/text/figures';
-import { layout } from '@/tokens';
-import type { EpochDay } from '@/types/calendar';
+import { layout, typography } from '@/tokens';
+import type { EpochDay, Zone } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
 import { EXPLANATION } from './explanation';
 
 interface DayCardProps {
     day: EpochDay;
+    zone: Zone;
     hemisphere: Hemisphere;
     isOpen: boolean;
     onChoose: (day: EpochDay) => void;
@@ -29,10 +30,11 @@ interface DayCardProps {
 }
 
 /** Shows the whole card with its explanation folded. */
-const CARD_HEIGHT = 680;
+const CARD_HEIGHT = 690;
 
 export default function DayCard({
     day,
+    zone,
     hemisphere,
     onChoose,
     onStep,
@@ -68,10 +70,13 @@ export default function DayCard({
                     `${hemisphere} Hemisphere view`,
                 ]}
             />
-            <DayEvent figures={figures} />
+            <DayEvent figures={figures} zone={zone} />
             <View style={layout.card}>
                 <TideSummary testID="day-card" moon={figures.moon} trend={figures.trend} />
                 <TideStrip week={figures.week} chosenDay={day} onChoose={onChoose} />
+                <Text style={typography.note}>
+                    Real tides usually follow these figures 1–2 days later
+                </Text>
                 <NextPeak peak={figures.nextPeak} chosenDay={day} onChoose={onChoose} />
             </View>
             <FoldOut

@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type RefObject, useEffect } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { isDayInRange } from '@/almanac/days';
 import RoundButton from '@/components/RoundButton/RoundButton';
+import { moveFocusTo } from '@/services/focus';
 import { dayText, spokenDayText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
@@ -9,7 +10,7 @@ import { styles } from './DayPager.styles';
 
 interface DayPagerProps {
     day: EpochDay;
-    titleRef: Ref<View>;
+    titleRef: RefObject<View | null>;
     onStep: (step: number) => void;
     onClose: () => void;
 }
@@ -22,13 +23,23 @@ const LONG_MONTH_MIN_WIDTH = 360;
 export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerProps): ReactElement {
     const { width, fontScale } = useWindowDimensions();
     const month = width / fontScale < LONG_MONTH_MIN_WIDTH ? 'short' : 'long';
+    const hasPrevious = isDayInRange(day - 1);
+    const hasNext = isDayInRange(day + 1);
+
+    // An arrow that becomes disabled would drop the focus outside the dialog.
+    useEffect(() => {
+        if (!hasPrevious || !hasNext) {
+            moveFocusTo(titleRef.current);
+        }
+    }, [hasPrevious, hasNext, titleRef]);
+
     return (
         <View style={styles.row}>
             <View style={styles.pill}>
                 <RoundButton
                     icon="chevron-back"
                     label="Previous day"
-                    disabled={!isDayInRange(day - 1)}
+                    disabled={!hasPrevious}
                     onPress={() => onStep(-1)}
                 />
                 <View
@@ -54,7 +65,7 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
                 <RoundButton
                     icon="chevron-forward"
                     label="Next day"
-                    disabled={!isDayInRange(day + 1)}
+                    disabled={!hasNext}
                     onPress={() => onStep(1)}
                 />
             </View>

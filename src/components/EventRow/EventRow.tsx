@@ -4,6 +4,7 @@ import { nameOfEvent } from '@/almanac/phaseNames';
 import { utcText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { PhaseEvent } from '@/types/moon';
+import { styles } from './EventRow.styles';
 
 interface EventRowProps {
     event: PhaseEvent;
@@ -13,7 +14,7 @@ export default function EventRow({ event }: EventRowProps): ReactElement {
     return (
         <View accessible testID="event-row" style={layout.spread}>
             <Text style={typography.strong}>{nameOfEvent(event.kind)}</Text>
-            <Text style={[typography.body, layout.shrink]}>{utcText(event.instantUtc)}</Text>
+            <Text style={[typography.body, styles.time]}>{utcText(event.instantUtc)}</Text>
         </View>
     );
 }

@@ -10,7 +10,7 @@ import { styles } from './FoldOut.styles';
 interface FoldOutProps {
     title: string;
     paragraphs: readonly string[];
-    /** The scrolling view that this is a direct child of. */
+    /** The scrolling view whose content this is part of. */
     scrollRef: RefObject<ScrollView | null>;
 }
 

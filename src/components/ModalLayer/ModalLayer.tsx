@@ -49,7 +49,7 @@ export default function ModalLayer({
     const nativeDialog = Platform.select<ViewProps>({
         native: {
             role: 'dialog',
-            'aria-label': label,
+            accessibilityLabel: label,
             accessibilityViewIsModal: true,
             onAccessibilityEscape: onRequestClose,
         },

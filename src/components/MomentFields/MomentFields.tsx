@@ -8,7 +8,7 @@ import { MOMENT_PROBLEM_TEXT } from '@/text/momentProblems';
 import { typography } from '@/tokens';
 import { styles } from './MomentFields.styles';
 
-interface MomentFieldsProps extends Pick<MomentPickerProps, 'fields' | 'now' | 'onChange'> {
+interface MomentFieldsProps extends Pick<MomentPickerProps, 'fields' | 'reading' | 'onChange'> {
     problem: MomentProblem | null;
 }
 
@@ -25,9 +25,7 @@ export default function MomentFields({ problem, ...picker }: MomentFieldsProps):
             <View style={styles.row}>
                 {PARTS.map(({ part, label }) => (
                     <View key={part} style={styles.field}>
-                        <Text aria-hidden style={typography.note}>
-                            {label}
-                        </Text>
+                        <Text style={typography.note}>{label}</Text>
                         <MomentPicker {...picker} part={part} label={label} />
                     </View>
                 ))}

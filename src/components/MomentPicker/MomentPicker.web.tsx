@@ -1,8 +1,8 @@
 import type { CSSProperties, ReactElement } from 'react';
-import { localFieldsOf } from '@/almanac/localFields';
+import { localFieldsOf } from '@/almanac/localTime';
 import { colors, radii, sizes, spacing } from '@/tokens';
 import type { MomentPickerProps } from './MomentPicker.types';
-import { pickerOptions } from './pickerOptions';
+import { pickerLimits } from './pickerOptions';
 import { useTyping } from './useTyping';
 
 const FIELD: CSSProperties = {
@@ -19,8 +19,8 @@ const FIELD: CSSProperties = {
 };
 
 export default function MomentPicker(props: MomentPickerProps): ReactElement {
-    const { part, label, fields, onChange } = props;
-    const { minimumDate, maximumDate } = pickerOptions(props);
+    const { part, label, fields, reading, onChange } = props;
+    const { minimumDate, maximumDate } = pickerLimits(part, reading);
     const typing = useTyping();
 
     function finishTyping(): void {
@@ -34,8 +34,8 @@ export default function MomentPicker(props: MomentPickerProps): ReactElement {
             type={part}
             aria-label={label}
             value={fields[part]}
-            min={minimumDate && localFieldsOf(minimumDate).date}
-            max={maximumDate && localFieldsOf(maximumDate).date}
+            min={minimumDate && localFieldsOf(minimumDate, reading.zone).date}
+            max={maximumDate && localFieldsOf(maximumDate, reading.zone).date}
             onKeyDown={(event) =>
                 event.key === 'Enter' ? finishTyping() : typing.onKeyDown(event)
             }

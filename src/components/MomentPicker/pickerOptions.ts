@@ -1,26 +1,39 @@
-import { momentLimits } from '@/almanac/futureMoment';
-import { instantOfFields, localFieldsOf } from '@/almanac/localFields';
-import { clamp } from '@/almanac/maths';
+import { lastMoment, nearestMomentInRange } from '@/almanac/futureMoment';
+import { instantsAtWall, localFieldsOf, wallMsOfFields } from '@/almanac/localTime';
+import type { ClockReading } from '@/types/calendar';
 import type { MomentPickerProps } from './MomentPicker.types';
 
-interface PickerOptions {
-    mode: 'date' | 'time';
-    value: Date;
+interface PickerLimits {
     minimumDate?: Date;
     maximumDate?: Date;
+}
+
+interface PickerOptions extends PickerLimits {
+    mode: 'date' | 'time';
+    value: Date;
     onValueChange: (event: unknown, picked: Date) => void;
 }
 
-/** What the pickers of all three platforms have in common. */
-export function pickerOptions({ part, fields, now, onChange }: MomentPickerProps): PickerOptions {
-    const { first, last } = momentLimits();
-    // The library throws when the minimum is after the maximum, as it would be after 2100.
-    const minimumDate = new Date(clamp(now.getTime(), first.getTime(), last.getTime()));
+/** Android's time picker ignores limits, so no time picker gets any: checkMoment decides. */
+export function pickerLimits(part: 'date' | 'time', { now, zone }: ClockReading): PickerLimits {
+    // The library throws when the minimum is after the maximum, as now would be after 2100.
+    return part === 'date'
+        ? { minimumDate: nearestMomentInRange(now, zone), maximumDate: lastMoment(zone) }
+        : {};
+}
+
+/** What the system pickers of both phones have in common. */
+export function pickerOptions({
+    part,
+    fields,
+    reading,
+    onChange,
+}: MomentPickerProps): PickerOptions {
     return {
+        ...pickerLimits(part, reading),
         mode: part,
-        value: instantOfFields(fields),
-        // Android's time picker ignores limits, so no time picker gets any: checkMoment decides.
-        ...(part === 'date' && { minimumDate, maximumDate: last }),
-        onValueChange: (_event, picked) => onChange(part, localFieldsOf(picked)[part], 'done'),
+        value: instantsAtWall(wallMsOfFields(fields), reading.zone)[0],
+        onValueChange: (_event, picked) =>
+            onChange(part, localFieldsOf(picked, reading.zone)[part], 'done'),
     };
 }

@@ -5,9 +5,10 @@ export const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        paddingTop: spacing.gap,
+        justifyContent: 'space-between',
+        marginBottom: -spacing.gap,
+        paddingVertical: spacing.tight,
         borderTopWidth: 1,
         borderTopColor: colors.divider,
     },
-    lines: { flex: 1, gap: 2 },
 });

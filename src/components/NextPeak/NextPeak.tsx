@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text } from 'react-native';
 import Icon from '@/components/Icon/Icon';
 import Tappable from '@/components/Tappable/Tappable';
 import { nearbyDayText } from '@/text/dates';
-import { colors, typography } from '@/tokens';
+import { colors, layout, typography } from '@/tokens';
 import type { EpochDay, TideDay } from '@/types/calendar';
 import { styles } from './NextPeak.styles';
 
@@ -21,12 +21,9 @@ export default function NextPeak({ peak, chosenDay, onChoose }: NextPeakProps): 
             onPress={() => onChoose(peak.day)}
             style={styles.row}
         >
-            <View style={styles.lines}>
-                <Text
-                    style={typography.strong}
-                >{`Next peak: ${peak.coefficient} on ${nearbyDayText(peak.day, chosenDay)}`}</Text>
-                <Text style={typography.note}>Real tides usually follow 1–2 days later</Text>
-            </View>
+            <Text
+                style={[typography.strong, layout.shrink]}
+            >{`Next peak: ${peak.coefficient} on ${nearbyDayText(peak.day, chosenDay)}`}</Text>
             {peak.inRange && <Icon name="chevron-forward" color={colors.text} size={18} />}
         </Tappable>
     );

@@ -20,8 +20,10 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.secondaryText,
     },
     body: { flex: 1 },
+    content: { gap: spacing.gap, paddingHorizontal: spacing.edge },
     // A browser keeps for itself any touch that it may scroll by. These leave it the vertical
-    // ones, and at the top only those that move further down the content.
-    content: { gap: spacing.gap, paddingHorizontal: spacing.edge, touchAction: 'pan-y' },
-    contentAtTop: { touchAction: 'pan-down' },
+    // ones, and at the top only those that move further into the content. They are on separate
+    // views, so that a browser which does not know the second still obeys the first.
+    scrollsVertically: { touchAction: 'pan-y' },
+    scrollsOnlyOnward: { touchAction: 'pan-down' },
 });

@@ -105,13 +105,17 @@ export default function SheetPanel({
                                 onScroll={({ nativeEvent }) =>
                                     setAtTop(nativeEvent.contentOffset.y < 1)
                                 }
-                                contentContainerStyle={[
-                                    styles.content,
-                                    isAtTop && styles.contentAtTop,
-                                    { paddingBottom: spacing.edge + insets.bottom },
-                                ]}
+                                contentContainerStyle={styles.scrollsVertically}
                             >
-                                {children}
+                                <View
+                                    style={[
+                                        styles.content,
+                                        isAtTop && styles.scrollsOnlyOnward,
+                                        { paddingBottom: spacing.edge + insets.bottom },
+                                    ]}
+                                >
+                                    {children}
+                                </View>
                             </ScrollView>
                         </GestureDetector>
                     </Animated.View>

@@ -4,8 +4,8 @@ import { useLastTap } from '@/stores/lastTap';
 import { styles } from './TapShield.styles';
 
 /**
- * Briefly covers the spot whose tap opened or closed a dialog. The second half of a double tap
- * would otherwise land on whatever is there now, and close the card or answer a round.
+ * Briefly covers a spot whose tap changed what is there, as by opening or closing a dialog. The
+ * second half of a double tap would otherwise close the card, change its day or answer a round.
  */
 export default function TapShield(): ReactElement | null {
     const point = useLastTap((tap) => (tap.isShielded ? tap.point : null));

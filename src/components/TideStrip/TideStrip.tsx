@@ -17,7 +17,13 @@ const MAX_ROW_HEIGHT = 180;
 export default function TideStrip({ week, chosenDay, onChoose }: TideStripProps): ReactElement {
     const [isCrowded, onLayout] = useIsCrowded(MAX_ROW_HEIGHT);
     return (
-        <View role="group" testID="tide-strip" style={styles.strip} onLayout={onLayout}>
+        <View
+            role="group"
+            aria-label="Seven days of tides"
+            testID="tide-strip"
+            style={styles.strip}
+            onLayout={onLayout}
+        >
             {week.map((tide) => (
                 <TideStripDay
                     key={tide.day}

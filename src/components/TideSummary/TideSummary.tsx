@@ -13,11 +13,9 @@ interface TideSummaryProps {
     testID: string;
 }
 
-const TREND_ICONS: Record<TideTrend, IconName> = {
+const TREND_ICONS: Partial<Record<TideTrend, IconName>> = {
     Building: 'trending-up',
-    Peak: 'caret-up',
     Easing: 'trending-down',
-    Low: 'caret-down',
 };
 
 /** The coefficient never appears without its caption, so they are one component. */

@@ -3,23 +3,24 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { MS_PER_MINUTE } from '@/almanac/days';
 import { mod } from '@/almanac/maths';
-import { clock } from '@/services/clock';
+import { readClock } from '@/services/clock';
+import type { ClockReading } from '@/types/calendar';
 
 /**
- * The time, read again when the screen gains focus, when the app returns to the foreground, and
+ * The time and zone, read again when the screen gains focus, when the app returns to the foreground, and
  * on every minute, so also at midnight. No timer runs while the screen or the app is hidden.
  */
-export function useNow(): Date {
-    const [now, setNow] = useState(() => clock.now());
+export function useClock(): ClockReading {
+    const [reading, setReading] = useState(readClock);
 
     useFocusEffect(
         useCallback(() => {
             let timer: ReturnType<typeof setTimeout> | undefined;
 
             function tick(): void {
-                const current = clock.now();
-                setNow(current);
-                timer = setTimeout(tick, MS_PER_MINUTE - mod(current.getTime(), MS_PER_MINUTE));
+                const current = readClock();
+                setReading(current);
+                timer = setTimeout(tick, MS_PER_MINUTE - mod(current.now.getTime(), MS_PER_MINUTE));
             }
 
             function follow(appState: string): void {
@@ -38,5 +39,5 @@ export function useNow(): Date {
         }, []),
     );
 
-    return now;
+    return reading;
 }
