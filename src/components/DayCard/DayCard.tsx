@@ -4,6 +4,7 @@ import { dayFiguresFor } from '@/almanac/dayFigures';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
 import DayEvent from '@/components/DayEvent/DayEvent';
 import DayPager from '@/components/DayPager/DayPager';
+import Deferred from '@/components/Deferred/Deferred';
 import FoldOut from '@/components/FoldOut/FoldOut';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import NextPeak from '@/components/NextPeak/NextPeak';
@@ -73,17 +74,22 @@ export default function DayCard({
             <DayEvent figures={figures} zone={zone} />
             <View style={layout.card}>
                 <TideSummary testID="day-card" moon={figures.moon} trend={figures.trend} />
-                <TideStrip week={figures.week} chosenDay={day} onChoose={onChoose} />
-                <Text style={typography.note}>
-                    Real tides usually follow these figures 1–2 days later
-                </Text>
-                <NextPeak peak={figures.nextPeak} chosenDay={day} onChoose={onChoose} />
+                {/* Still below the screen's edge when the sheet starts to slide in. */}
+                <Deferred>
+                    <TideStrip week={figures.week} chosenDay={day} onChoose={onChoose} />
+                    <Text style={typography.note}>
+                        Real tides usually follow these figures 1–2 days later
+                    </Text>
+                    <NextPeak peak={figures.nextPeak} chosenDay={day} onChoose={onChoose} />
+                </Deferred>
             </View>
-            <FoldOut
-                title="How this is worked out"
-                paragraphs={EXPLANATION}
-                scrollRef={scrollRef}
-            />
+            <Deferred>
+                <FoldOut
+                    title="How this is worked out"
+                    paragraphs={EXPLANATION}
+                    scrollRef={scrollRef}
+                />
+            </Deferred>
         </Sheet>
     );
 }
