@@ -1,12 +1,9 @@
-import { CAPTION, DEFAULTS, minutesFrom, shownUtcMs } from '../test/cases';
+import { ascending, CAPTION, DEFAULTS, FULL_MOON, minutesFrom, shownUtcMs } from '../test/cases';
 import { bandFor } from '../test/oracle';
 import { seededRandom } from '../test/seededRandom';
 import { expect, test } from './app';
 import { measureDisc } from './pixels';
 import { playRounds } from './quiz';
-
-const FULL_MOON = '2024-04-23T23:49Z';
-const ascending = (times: number[]) => [...new Set(times)].sort((a, b) => a - b);
 
 test('1. Known full moon', async ({ app }) => {
     await app.launch({ now: FULL_MOON });

@@ -1,4 +1,5 @@
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
+import { DEFAULTS } from '../test/cases';
 
 interface Launch {
     now?: string;
@@ -18,7 +19,7 @@ export class App {
     constructor(readonly page: Page) {}
 
     async launch({ now = '2027-01-06T09:30Z', settingsText, ...settings }: Launch = {}) {
-        const record = { latitudeDeg: 0, quizBest: null, ...settings, schemaVersion: 1 };
+        const record = { ...DEFAULTS, ...settings };
         const text = settingsText ?? (Object.keys(settings).length ? JSON.stringify(record) : null);
         if (text !== null) {
             // Any file of the app's gives access to its storage without starting it.

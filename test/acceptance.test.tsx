@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { Vibration } from 'react-native';
-import { CAPTION, DEFAULTS, minutesFrom, shownUtcMs } from './cases';
+import { ascending, CAPTION, DEFAULTS, FULL_MOON, minutesFrom, shownUtcMs } from './cases';
 import { disk } from './fakeFileSystem';
 import { bandFor } from './oracle';
 import * as app from './phone';
 import { seededRandom } from './seededRandom';
-
-const FULL_MOON = '2024-04-23T23:49Z';
-const ascending = (times: number[]) => [...new Set(times)].sort((a, b) => a - b);
 
 test('1. Known full moon', async () => {
     await app.launch({ now: FULL_MOON });

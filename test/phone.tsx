@@ -1,7 +1,7 @@
 // Drives the whole app under jest-expo, as a person would.
 import datePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Modal, Platform } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
@@ -53,9 +53,7 @@ export function textOf(element: Element | string): string {
 
 export const textOfId = (testId: string) => textOf(screen.getByTestId(testId));
 export const eventRows = () => screen.getAllByTestId('event-row').map(textOf);
-export const discLabel = (scope = screen.root) =>
-    within(scope).getByRole('img').props.accessibilityLabel ??
-    within(scope).getByRole('img').props['aria-label'];
+export const discLabel = () => screen.getByRole('img').props['aria-label'];
 
 /** Read from the drawing itself: the sweep flag of the lit half's arc. */
 export function litSide(scope: Element) {

@@ -42,10 +42,12 @@ function halfMinuteAfter(instantUtc: string): Date {
     return new Date(Date.parse(instantUtc) + MS_PER_MINUTE / 2);
 }
 
+const UTC: Zone = () => 0;
+
 /** "2027-01-22 12:18 UTC" */
 export function utcText(instantUtc: string): string {
-    const iso = halfMinuteAfter(instantUtc).toISOString();
-    return `${iso.slice(0, 10)} ${iso.slice(11, 16)} UTC`;
+    const { date, time } = localFieldsOf(halfMinuteAfter(instantUtc), UTC);
+    return `${date} ${time} UTC`;
 }
 
 /** "13:18 your time, Fri 22 Jan". The date comes last so that right-to-left names keep order. */

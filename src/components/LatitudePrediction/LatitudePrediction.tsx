@@ -1,0 +1,26 @@
+import { type ReactElement, useState } from 'react';
+import LatitudeField from '@/components/LatitudeField/LatitudeField';
+import PredictionCard from '@/components/PredictionCard/PredictionCard';
+import { saveLatitude, useSettings } from '@/stores/settings';
+
+interface LatitudePredictionProps {
+    instant: Date;
+}
+
+/** The slider and the card that follows it. A drag renders these two and nothing else. */
+export default function LatitudePrediction({ instant }: LatitudePredictionProps): ReactElement {
+    const saved = useSettings(({ settings }) => settings.latitudeDeg);
+    const [draft, setDraft] = useState<number | null>(null);
+
+    function commit(latitudeDeg: number): void {
+        setDraft(null);
+        void saveLatitude(latitudeDeg);
+    }
+
+    return (
+        <>
+            <LatitudeField value={saved} draft={draft} onDrag={setDraft} onCommit={commit} />
+            <PredictionCard instant={instant} latitudeDeg={draft ?? saved} />
+        </>
+    );
+}
