@@ -38,6 +38,10 @@ const config: ExpoConfig = {
     },
     web: { favicon: './assets/icons/favicon.png', themeColor: SCREEN_COLOR },
     plugins: [
+        // An app built with the iOS 27 SDK stops at launch unless it adopts scenes.
+        ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+        // Light buttons straight on the app's dark ground, whatever the phone's own mode.
+        ['expo-navigation-bar', { style: 'light', enforceContrast: false }],
         [
             'expo-splash-screen',
             {

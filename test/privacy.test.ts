@@ -99,3 +99,18 @@ test('the window and the splash are dark from the first frame', () => {
     });
     expect(release.ios.infoPlist.UIUserInterfaceStyle).toBe('Dark');
 });
+
+test('iOS adopts scenes, without which an app built for iOS 27 stops at launch', () => {
+    const { UISceneConfigurations } = release.ios.infoPlist.UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+        { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+});
+
+test("Android's navigation bar has light buttons and no pale scrim, in either mode", () => {
+    const theme = release.android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme');
+    expect(Object.fromEntries(theme.item.map((item) => [item.$.name, item._]))).toMatchObject({
+        'android:windowLightNavigationBar': 'false',
+        'android:enforceNavigationBarContrast': 'false',
+    });
+});

@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
@@ -24,6 +25,8 @@ export default function App(): ReactElement {
     return (
         <View style={[layout.root, { backgroundColor: colors.screen }]}>
             <StatusBar style="light" />
+            {/* On Android 8 and 9 React Native overrides the style that app.config.ts sets. */}
+            <NavigationBar style="light" />
             <SafeAreaProvider>
                 {/* No disc is drawn before the latitude is known. */}
                 <ErrorBoundary FallbackComponent={CrashScreen}>
