@@ -34,6 +34,10 @@ class Disk {
         this.files.set(`${DOCUMENTS}/${name}`, bytes);
     }
 
+    remove() {
+        this.files.delete(`${DOCUMENTS}/settings.json`);
+    }
+
     get text() {
         const bytes = this.files.get(`${DOCUMENTS}/settings.json`);
         return bytes && Buffer.from(bytes).toString();

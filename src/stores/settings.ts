@@ -3,15 +3,17 @@ import { hemisphereAt } from '@/almanac/latitude';
 import { isNewBest } from '@/almanac/quiz';
 import { DEFAULT_SETTINGS } from '@/services/settingsRecord';
 import { settingsStore } from '@/services/settingsStore';
-import { createTaskQueue } from '@/services/taskQueue';
 import type { Hemisphere } from '@/types/moon';
 import type { Settings } from '@/types/settings';
 import { showToast } from './toast';
 
+/** Applying a run of these twice must give the same as applying it once. */
 type Change = (settings: Settings) => Settings;
 
 interface SettingsState {
     isLoaded: boolean;
+    /** False while every read has failed, so that the file may hold what `settings` lacks. */
+    hasReadFile: boolean;
     settings: Settings;
     /** Changes that are in `settings` but not yet in the file. */
     unsaved: Change[];
@@ -19,6 +21,7 @@ interface SettingsState {
 
 export const useSettings = create<SettingsState>(() => ({
     isLoaded: false,
+    hasReadFile: false,
     settings: DEFAULT_SETTINGS,
     unsaved: [],
 }));
@@ -27,14 +30,26 @@ export function useHemisphere(): Hemisphere {
     return useSettings(({ settings }) => hemisphereAt(settings.latitudeDeg));
 }
 
-const enqueue = createTaskQueue();
+let lastTask = Promise.resolve();
 
-/** Takes in the stored record, with the unsaved changes on top. An I/O error changes nothing. */
+/** Loads and saves run one at a time, in the order made. None of them rejects. */
+function enqueue(task: () => Promise<void>): Promise<void> {
+    lastTask = lastTask.then(task);
+    return lastTask;
+}
+
+/**
+ * Takes in the stored record, with the unsaved changes on top. The values in memory stand if the
+ * file is missing, damaged or unreadable.
+ */
 async function readStored(): Promise<void> {
-    const stored = await settingsStore.load().catch(() => null);
-    useSettings.setState(({ settings, unsaved }) => ({
+    const stored = await settingsStore.load(useSettings.getState().settings).catch(() => null);
+    useSettings.setState(({ unsaved }) => ({
         isLoaded: true,
-        settings: stored ? unsaved.reduce((record, change) => change(record), stored) : settings,
+        ...(stored && {
+            hasReadFile: true,
+            settings: unsaved.reduce((record, change) => change(record), stored),
+        }),
     }));
 }
 
@@ -42,8 +57,11 @@ async function saveChanges(): Promise<void> {
     // Reading first keeps what this run has not seen: a file that was unreadable at launch, or
     // what another browser tab has saved.
     await readStored();
-    const { settings, unsaved: saving } = useSettings.getState();
+    const { hasReadFile, settings, unsaved: saving } = useSettings.getState();
     try {
+        if (!hasReadFile) {
+            throw new Error('A file that has never been read must not be replaced');
+        }
         await settingsStore.save(settings);
         useSettings.setState(({ unsaved }) => ({ unsaved: unsaved.slice(saving.length) }));
     } catch {
