@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { Appearance, Platform } from 'react-native';
 import App from '@/app/App';
+import { ignoreStrayClicks } from '@/services/presses';
 
 // App hides the splash once the settings have loaded.
 void SplashScreen.preventAutoHideAsync();
@@ -11,4 +12,5 @@ if (Platform.OS !== 'web') {
     Appearance.setColorScheme('dark');
 }
 
+ignoreStrayClicks();
 registerRootComponent(App);

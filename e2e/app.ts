@@ -100,13 +100,13 @@ export class App {
     async drag(
         from: Point,
         by: Point,
-        { ms = 500, steps = 10, beforeRelease = async () => {} } = {},
+        { ms = 500, steps = 10, beforeRelease = async () => {}, end = 'touchEnd' } = {},
     ) {
         const session = await this.page.context().newCDPSession(this.page);
         const start = Date.now();
-        const touch = async (type: 'touchStart' | 'touchMove' | 'touchEnd', share: number) => {
+        const touch = async (type, share: number) => {
             const point = { x: from.x + by.x * share, y: from.y + by.y * share };
-            const touchPoints = type === 'touchEnd' ? [] : [point];
+            const touchPoints = type === end ? [] : [point];
             // Given times set the speed, however busy the machine is.
             const timestamp = (start + ms * share) / 1000;
             await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
@@ -116,7 +116,7 @@ export class App {
             await touch('touchMove', step / steps);
         }
         await beforeRelease();
-        await touch('touchEnd', 1);
+        await touch(end, 1);
         await session.detach();
     }
 

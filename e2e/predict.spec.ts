@@ -63,13 +63,54 @@ test('an empty or out-of-range entry gets a message and keeps the result', async
     }
 });
 
-test('a date can be typed key by key', async ({ app, page }) => {
+test('a typed date is used on Enter, with no complaint along the way', async ({ app, page }) => {
     await launchAtPredict(app);
     await app.field('Date').focus();
     await page.keyboard.type('070720');
-    await expect(page.getByRole('alert')).toHaveText('Enter a complete, valid date');
-    await page.keyboard.type('31');
+    await expect(app.text('Press Enter when you have finished typing')).toBeVisible();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await page.keyboard.type('31\n');
     await expectMoment(app, '2031-07-07', '10:00', '2031-07-07 10:00');
+});
+
+test('an arrow key changes the card at once', async ({ app }) => {
+    await launchAtPredict(app);
+    await app.field('Time').press('ArrowUp');
+    await expectMoment(app, '2027-01-06', '11:00', '2027-01-06 11:00');
+});
+
+test('a swipe that starts on the track scrolls the page, and saves nothing', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await app.launch({ latitudeDeg: -34 });
+    await app.goTo('Predict');
+    const { y } = await centreOf(app.field('Latitude'));
+    await app.drag({ x: 280, y }, { x: -20, y: -120 });
+    await expect.poll(async () => (await centreOf(app.field('Latitude'))).y).toBeLessThan(y - 50);
+    await expect(app.field('Latitude')).toHaveValue('-34');
+    await expect(app.text('34° S')).toHaveCount(1);
+    expect((await app.storedSettings()).latitudeDeg).toBe(-34);
+});
+
+test('a cancelled drag goes back to what is stored, and the next tap counts', async ({ app }) => {
+    await app.launch({ latitudeDeg: -34 });
+    await app.goTo('Predict');
+    const centre = await centreOf(app.field('Latitude'));
+    await app.drag(
+        { ...centre, x: 130 },
+        { x: 150, y: 0 },
+        {
+            end: 'touchCancel',
+            beforeRelease: () =>
+                expect(app.field('Latitude')).toHaveAttribute('aria-valuetext', /N$/),
+        },
+    );
+    await expect(app.text('34° S')).toBeVisible();
+    expect((await app.storedSettings()).latitudeDeg).toBe(-34);
+    await app.field('Latitude').tap();
+    await expect.poll(app.storedSettings).toMatchObject({ latitudeDeg: 0 });
 });
 
 test('the slider saves on release and on each arrow key', async ({ app, page }) => {
@@ -92,25 +133,44 @@ test('the slider saves on release and on each arrow key', async ({ app, page }) 
     await expect.poll(app.storedSettings).toMatchObject({ latitudeDeg: 88 });
 });
 
-test('typing a refused moment leaves the result as it was before the typing', async ({
+test('slowly typing a past date never shows the dates that it passes through', async ({
     app,
     page,
 }) => {
     await launchAtPredict(app);
-    await app.field('Date').fill('2027-07-15');
+    await app.field('Date').fill('2027-03-14');
     await app.field('Date').blur();
+    await app.field('Date').focus();
     // Either way round, this passes through a day late in 2027.
-    await app.field('Date').pressSequentially('12122025');
-    await expect(page.getByRole('alert')).toHaveText('Choose a future moment');
+    for (const digits of ['12', '12', '2026']) {
+        await page.keyboard.type(digits);
+        await page.waitForTimeout(1600);
+        await expect(app.id('prediction-utc')).toContainText('2027-03-14 10:00 UTC');
+    }
     await app.field('Date').blur();
-    await expect(app.id('prediction-utc')).toContainText('2027-07-15 10:00 UTC');
+    await expect(page.getByRole('alert')).toHaveText('Choose a future moment');
+    await expectMoment(app, '2026-12-12', '10:00', '2027-03-14 10:00');
 });
 
-test('deleting part of a typed date keeps its result', async ({ app }) => {
+test('deleting part of a typed date keeps its result', async ({ app, page }) => {
     await launchAtPredict(app);
-    await app.field('Date').pressSequentially('07072031');
-    await app.page.keyboard.press('Backspace');
+    await app.field('Date').pressSequentially('07072031\n');
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('Enter');
+    await expect(page.getByRole('alert')).toHaveText('Enter a complete, valid date');
     await expectMoment(app, '', '10:00', '2031-07-07 10:00');
+});
+
+test.describe('in Paris', () => {
+    test.use({ timezoneId: 'Europe/Paris' });
+
+    test('a line says that the clock skips 02:30', async ({ app, page }) => {
+        await launchAtPredict(app);
+        await app.field('Date').fill('2027-03-28');
+        await app.field('Time').fill('02:30');
+        await expectMoment(app, '2027-03-28', '03:30', '2027-03-28 01:30');
+        await expect(page.getByRole('alert')).toContainText('The clock skips 02:30');
+    });
 });
 
 test.describe('on the night that London skips 01:00', () => {

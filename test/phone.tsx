@@ -2,7 +2,7 @@
 import datePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Modal, Platform } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
@@ -75,6 +75,9 @@ export async function launchAtCard(date: string, options = {}) {
     await openCard(date);
 }
 
+export const lastFocused = () =>
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall?.[0].props;
+
 export const modal = () => screen.UNSAFE_getByType(Modal);
 
 export async function setAppState(state: string) {
@@ -102,6 +105,9 @@ export async function pick(label: 'Date' | 'Time', picked: Date | null) {
     await press(label);
     return open.mock.lastCall[0];
 }
+
+/** The time picker works in UTC, whatever the device's zone. */
+export const pickTime = (time: string) => pick('Time', new Date(`2027-01-06T${time}Z`));
 
 export async function slider(
     event: 'SlidingStart' | 'ValueChange' | 'SlidingComplete',

@@ -21,6 +21,10 @@ test.each([
     // 01:30, just before 02:00 is skipped; then the first 01:30 of the night that has two.
     ['America/New_York', '2027-03-14T06:30Z', '2027-03-14T07:00Z'],
     ['America/New_York', '2027-11-07T05:30Z', '2027-11-07T06:00Z'],
+    // Midnight became 01:30; a whole day was skipped; and 23 hours came round again.
+    ['America/Montevideo', '1974-01-13T02:30Z', '1974-01-13T03:30Z'],
+    ['Pacific/Apia', '2011-12-30T09:30Z', '2011-12-30T10:00Z'],
+    ['Pacific/Kwajalein', '1969-09-30T12:30Z', '1969-09-30T13:00Z'],
     ['UTC', '2100-12-31T23:30Z', '2100-12-31T23:59Z'],
     ['UTC', '2150-06-01T00:00Z', '2100-12-31T23:59Z'],
     ['UTC', '1850-06-01T00:00Z', '1900-01-01T00:00Z'],
@@ -46,6 +50,35 @@ test.each(ZONES)('in %s the default is always a whole hour that its own fields l
             checkMoment(fields, reading).instant?.getTime() === moment.getTime();
         if (!isRight) wrong.push(new Date(ms));
     }
+    expect(wrong).toEqual([]);
+});
+
+test.each([
+    'America/Montevideo',
+    'America/St_Johns',
+    'Asia/Singapore',
+    'Australia/Lord_Howe',
+    'Europe/Amsterdam',
+    'Pacific/Chatham',
+    'Pacific/Kwajalein',
+])("around every clock change in %s up to 2030, the default is Date's next whole hour", (name) => {
+    setTimeZone(name);
+    const zone = clock.zone();
+    const offsetAt = (ms: number) => new Date(ms).getTimezoneOffset();
+    const isWholeHour = (date: Date) => date.getMinutes() === 0 && date.getSeconds() === 0;
+    const wrong = [];
+    let changes = 0;
+    for (let hour = Date.UTC(1940, 0); hour < Date.UTC(2030, 0); hour += 3_600_000) {
+        if (offsetAt(hour) === offsetAt(hour + 3_600_000)) continue;
+        changes++;
+        for (const minutes of [-70, -40, -10, 20, 50, 80]) {
+            const now = new Date(hour + minutes * 60_000);
+            let expected = new Date(now.getTime() + 60_000);
+            while (!isWholeHour(expected)) expected = new Date(expected.getTime() + 4000);
+            if (+defaultMoment({ now, zone }) !== +expected) wrong.push(now);
+        }
+    }
+    expect(changes).toBeGreaterThan(0);
     expect(wrong).toEqual([]);
 });
 

@@ -1,7 +1,7 @@
 import type { ClockReading, Zone } from '@/types/calendar';
 import { FIRST_DAY, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE } from './days';
 import { instantsAtWall, type LocalFields, wallMsAt, wallMsOfFields } from './localTime';
-import { clamp } from './maths';
+import { clamp, mod } from './maths';
 
 export type MomentProblem =
     'incompleteDate' | 'incompleteTime' | 'past' | 'tooEarly' | 'tooLate' | 'clockTooLate';
@@ -26,12 +26,17 @@ export function nearestMomentInRange(instant: Date, zone: Zone): Date {
 
 /** The next whole hour of local time strictly after now, or the nearest minute in range. */
 export function defaultMoment({ now, zone }: ClockReading): Date {
-    // A clock change can bring this hour round again, or skip the next one.
-    const thisHour = Math.floor(wallMsAt(now, zone) / MS_PER_HOUR);
-    const wholeHours = [0, 1, 2]
-        .flatMap((later) => instantsAtWall((thisHour + later) * MS_PER_HOUR, zone))
-        .filter((instant) => instant > now && wallMsAt(instant, zone) % MS_PER_HOUR === 0);
-    return nearestMomentInRange(new Date(Math.min(...wholeHours.map(Number))), zone);
+    const nowMs = now.getTime();
+    const nextWholeHourAt = (offset: number): number =>
+        nowMs + MS_PER_HOUR - mod(nowMs + offset, MS_PER_HOUR);
+    // The clocks may change before the hour is up, and by any amount. The new offset's first whole
+    // hour counts only if it comes after the change.
+    const offset = zone(nextWholeHourAt(zone(nowMs)));
+    const first = nextWholeHourAt(offset);
+    return nearestMomentInRange(
+        new Date(zone(first) === offset ? first : first + MS_PER_HOUR),
+        zone,
+    );
 }
 
 /** The one place that decides whether a date and time can be predicted. */
@@ -44,7 +49,7 @@ export function checkMoment(fields: LocalFields, { now, zone }: ClockReading): M
     if (!/^[1-9]\d{3,}-\d\d-\d\d$/.test(fields.date)) {
         return refuse('incompleteDate');
     }
-    if (!/^\d\d:\d\d(:|$)/.test(fields.time)) {
+    if (!/^\d\d:\d\d$/.test(fields.time)) {
         return refuse('incompleteTime');
     }
     const wallMs = wallMsOfFields(fields);

@@ -10,6 +10,8 @@ export interface LocalFields {
     time: string;
 }
 
+export const UTC: Zone = () => 0;
+
 export function wallMsAt(instant: Date, zone: Zone): number {
     return instant.getTime() + zone(instant.getTime());
 }
@@ -25,8 +27,9 @@ export function localDayOf(instant: Date, zone: Zone): EpochDay {
 }
 
 export function localFieldsOf(instant: Date, zone: Zone): LocalFields {
-    const iso = new Date(wallMsAt(instant, zone)).toISOString();
-    return { date: iso.slice(0, 10), time: iso.slice(11, 16) };
+    const [date, time] = new Date(wallMsAt(instant, zone)).toISOString().split('T');
+    // A year after 9999 comes with a sign and padding.
+    return { date: date.replace(/^\+0*/, ''), time: time.slice(0, 5) };
 }
 
 /**

@@ -2,7 +2,7 @@
 import { mod, RADIANS_PER_DEGREE } from './maths';
 
 const NEW_MOON_JULIAN_DAY = 2451550.1;
-const SYNODIC_MONTH_DAYS = 29.530588853;
+export const SYNODIC_MONTH_DAYS = 29.530588853;
 
 export function ageDaysAt(julianDay: number): number {
     return mod(julianDay - NEW_MOON_JULIAN_DAY, SYNODIC_MONTH_DAYS);

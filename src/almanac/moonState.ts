@@ -1,5 +1,5 @@
 import type { MoonState, PhaseName } from '@/types/moon';
-import { checkedMs, isoStringAt, julianDayAt } from './instants';
+import { checkedMs, julianDayAt } from './instants';
 import { ageDaysAt, cosDeg, phaseAngleDegAtAge } from './meanMonth';
 import { namingQuarterAt } from './phaseEvents';
 import { PHASE_NAMES } from './phaseNames';
@@ -14,7 +14,7 @@ export function moonStateAt(instant: Date): MoonState {
     const cosPhaseAngle = cosDeg(phaseAngleDeg);
     const coefficient = Math.round(unroundedCoefficient(julianDay, cosPhaseAngle));
     return {
-        instantUtc: isoStringAt(ms),
+        instantUtc: instant.toISOString(),
         ageDays,
         phaseAngleDeg,
         illuminationPct: Math.round((100 * (1 - cosPhaseAngle)) / 2),

@@ -1,6 +1,7 @@
 import type { PhaseEvent } from '@/types/moon';
 import { MS_PER_DAY } from './days';
-import { checkedMs, END_INSTANT_MS, isoStringAt, julianDayAt, msAtJulianDay } from './instants';
+import { checkCount, checkedMs, julianDayAt, msAtJulianDay } from './instants';
+import { SYNODIC_MONTH_DAYS } from './meanMonth';
 import { EVENT_KINDS } from './phaseNames';
 import { eventJulianDay, nearestQuarter, placeInLunation, ROUGH_ERROR_DAYS } from './phaseSeries';
 
@@ -13,7 +14,7 @@ function eventMs(quarter: number): number {
 export function eventOfQuarter(quarter: number): PhaseEvent {
     return {
         kind: EVENT_KINDS[placeInLunation(quarter)],
-        instantUtc: isoStringAt(eventMs(quarter)),
+        instantUtc: new Date(eventMs(quarter)).toISOString(),
     };
 }
 
@@ -33,14 +34,9 @@ export function namingQuarterAt(ms: number): number | null {
 /** The first `count` principal phases strictly after an instant, in time order. */
 export function nextPhaseEvents(after: Date, count: number): PhaseEvent[] {
     const afterMs = checkedMs(after, 'after');
-    if (!Number.isInteger(count) || count < 0) {
-        throw new RangeError(`count must be a whole number, 0 or more, but is ${String(count)}`);
-    }
+    checkCount(count, afterMs, SYNODIC_MONTH_DAYS / 4);
     // No event strays half a quarter from its average time, so the next is this one or the one after.
     const nearest = nearestQuarter(julianDayAt(afterMs));
     const first = eventMs(nearest) > afterMs ? nearest : nearest + 1;
-    if (first + count > nearestQuarter(julianDayAt(END_INSTANT_MS))) {
-        throw new RangeError(`count of ${count} runs past the year 9999`);
-    }
     return Array.from({ length: count }, (_, index) => eventOfQuarter(first + index));
 }

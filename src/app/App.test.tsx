@@ -45,3 +45,33 @@ test('an error shows a plain message, not NaN, and trying again recovers', async
     await app.press('Try again');
     expect(screen.getByTestId('today-name')).toBeOnTheScreen();
 });
+
+test.each([
+    ['9999-12-10T12:00Z', 'UTC'],
+    ['9999-12-31T23:59Z', 'Pacific/Kiritimati'],
+    ['0000-01-01T00:00Z', 'Pacific/Pago_Pago'],
+])('a clock at %s in %s gets every screen', async (now, zone) => {
+    setTimeZone(zone);
+    await app.launch({ now });
+    expect(app.eventRows()).toEqual(
+        Array(4).fill(expect.stringMatching(/ \d{4,5}-\d\d-\d\d \d\d:\d\d UTC$/)),
+    );
+    await app.goTo('Calendar');
+    await app.tap(screen.getAllByTestId(/^day-\d{4}/)[0]);
+    expect(screen.getByTestId('day-card-name')).toBeOnTheScreen();
+    await app.press('Close');
+    await app.wait(500);
+    await app.goTo('Predict');
+    expect(screen.getByTestId('prediction-name')).toBeOnTheScreen();
+});
+
+test('a record stored by 1.0.0 opens whole, and is left as it is', async () => {
+    const stored = '{"latitudeDeg":-34,"quizBest":8,"schemaVersion":1}';
+    disk.put(stored);
+    await app.launch();
+    await app.goTo('Predict');
+    expect(screen.getByText('34° S')).toBeOnTheScreen();
+    await app.goTo('Quiz');
+    expect(screen.getByText('Best: 8/10')).toBeOnTheScreen();
+    expect(disk.text).toBe(stored);
+});

@@ -61,7 +61,7 @@ export default function CalendarScreen(): ReactElement {
                     onChoose={calendar.chooseDay}
                     onStep={calendar.stepDay}
                     onClose={calendar.closeCard}
-                    onHidden={() => moveFocusTo(selectedCellRef.current)}
+                    onHidden={() => moveFocusTo(selectedCellRef)}
                 />
             )}
         </>

@@ -24,6 +24,7 @@ test.each([
     ['Europe/Paris', '2027-12-31T22:30Z', '2027-12-31 23:00 UTC'],
     ['UTC', '2027-12-31T23:30Z', '2028-01-01 00:00 UTC'],
     ['America/New_York', '2027-11-07T05:30Z', '2027-11-07 06:00 UTC'],
+    ['America/Montevideo', '1974-01-13T02:30Z', '1974-01-13 03:30 UTC'],
     ['UTC', '2100-12-31T23:30Z', '2100-12-31 23:59 UTC'],
 ])('in %s at %s it starts on %s', async (zone, now, expected) => {
     await launchAtPredict(zone, { now });
@@ -33,10 +34,25 @@ test.each([
 
 test('a time that the clocks skip resolves forward, in the fields too', async () => {
     await launchAtPredict('America/New_York');
-    await app.pick('Time', new Date('2027-01-06T02:30-05:00'));
+    await app.pickTime('02:30');
     await app.pick('Date', new Date('2027-03-14T12:00-04:00'));
     expect(utc()).toBe('2027-03-14 07:30 UTC');
-    expect((await app.pick('Time', null)).value).toBe(Date.parse('2027-03-14T03:30-04:00'));
+    expect(await app.pick('Time', null)).toMatchObject({
+        value: Date.parse('2027-03-14T03:30Z'),
+        timeZoneName: 'UTC',
+    });
+});
+
+test('a line says that the clock skips a chosen time, until another is chosen', async () => {
+    await launchAtPredict('Europe/Paris');
+    await app.pick('Date', new Date('2027-03-28T12:00+02:00'));
+    await app.pickTime('02:30');
+    expect(utc()).toBe('2027-03-28 01:30 UTC');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+        'The clock skips 02:30 that day, so this is 03:30',
+    );
+    await app.pickTime('04:00');
+    expect(screen.queryByRole('alert')).toBeNull();
 });
 
 test('a chosen moment that passes is flagged, and keeps its result', async () => {
@@ -108,4 +124,43 @@ test('a failed save shows a toast for a while, and the value holds on every tab'
     expect(screen.queryByRole('alert')).toBeNull();
     await app.goTo('Today');
     expect(app.litSide(screen.getByRole('img'))).toBe('left');
+});
+
+test.each([
+    ['damaged', () => disk.put('{"latitudeDeg":-3')],
+    ['removed', () => disk.remove()],
+])('when the file is %s after launch, a save keeps the best score', async (_how, spoil) => {
+    await launchAtPredict('UTC', { latitudeDeg: -34, quizBest: 8 });
+    spoil();
+    await app.slideTo(51);
+    expect(disk.record).toEqual({ latitudeDeg: 51, quizBest: 8, schemaVersion: 1 });
+    await app.goTo('Quiz');
+    expect(screen.getByText('Best: 8/10')).toBeOnTheScreen();
+});
+
+test('a file that has never been read is left alone, and the toast shows', async () => {
+    disk.failReads = true;
+    await launchAtPredict('UTC', { latitudeDeg: -34, quizBest: 8 });
+    await app.slideTo(51);
+    expect(disk.record).toEqual({ latitudeDeg: -34, quizBest: 8, schemaVersion: 1 });
+    expect(screen.getByRole('alert')).toHaveTextContent("Couldn't save setting");
+    expect(screen.getByText('51° N')).toBeOnTheScreen();
+});
+
+// Both phones report a cancelled touch as the end of the slide.
+test('after a drag is cancelled, what is shown is what is stored', async () => {
+    await launchAtPredict('UTC', { now: '2027-01-12T09:30Z', latitudeDeg: -34 });
+    await app.slideTo(44);
+    expect([disk.record.latitudeDeg, screen.queryByText('44° N') !== null]).toEqual([44, true]);
+    await app.goTo('Today');
+    expect(app.litSide(screen.getByRole('img'))).toBe('right');
+});
+
+test('a touch on the thumb that becomes a scroll saves nothing', async () => {
+    disk.failReads = true;
+    await launchAtPredict('UTC', { latitudeDeg: -34 });
+    disk.failReads = false;
+    await app.slider('SlidingStart', 0);
+    await app.slider('SlidingComplete', 0);
+    expect(disk.record.latitudeDeg).toBe(-34);
 });

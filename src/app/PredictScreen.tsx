@@ -8,10 +8,10 @@ import { useFutureMoment } from '@/hooks/useFutureMoment';
 
 export default function PredictScreen(): ReactElement {
     const reading = useClock();
-    const { fields, instant, problem, change } = useFutureMoment(reading);
+    const { instant, ...entry } = useFutureMoment(reading);
     return (
         <Screen title="Predict">
-            <MomentFields fields={fields} reading={reading} problem={problem} onChange={change} />
+            <MomentFields {...entry} reading={reading} />
             <LatitudePrediction instant={instant} />
             <EventList after={instant} />
         </Screen>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Vibration } from 'react-native';
+import { AccessibilityInfo, Dimensions, Vibration } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { QUIZ_ANSWERS } from '@test/cases';
 import { disk } from '@test/fakeFileSystem';
 import * as app from '@test/phone';
@@ -98,4 +99,50 @@ test('leaving the tab keeps a running quiz, and clears a finished one', async ()
     await app.press('Reset best score');
     await app.press('Cancel');
     expect(disk.record.quizBest).toBe(2);
+});
+
+test('a running quiz can be ended, which leads to the best score and leaves it alone', async () => {
+    await startQuiz({ quizBest: 1 });
+    await app.playRounds([true, true]);
+    await app.tap(app.quizOption(true));
+    await app.press('New quiz');
+    await app.press('End quiz');
+    await app.wait(5000);
+    expect([shows('Best: 1/10'), disk.record.quizBest]).toEqual([true, 1]);
+    expect(app.button('Reset best score')).toBeEnabled();
+});
+
+test('the result shows the best score, and Done leads to the start', async () => {
+    await startQuiz({ quizBest: 8 });
+    await app.playRounds(Array(10).fill(false));
+    expect([shows('0/10'), shows('Best: 8/10')]).toEqual([true, true]);
+    await app.press('Done');
+    expect(app.button('Reset best score')).toBeEnabled();
+});
+
+test("the screen reader's focus is sent in a later task than the one that mounts a round", async () => {
+    await app.launch();
+    await app.goTo('Quiz');
+    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+    fireEvent.press(app.button('Start'), app.TAP);
+    expect([shows('Round 1/10'), app.lastFocused()]).toEqual([true, undefined]);
+    await app.wait(0);
+    expect(app.lastFocused().testID).toBe('quiz-question');
+});
+
+test("the disc gives up the height that the system's bars take", async () => {
+    const before = Dimensions.get('window');
+    const insets = jest.mocked(useSafeAreaInsets);
+    const noInsets = insets.getMockImplementation();
+    const discSize = () => screen.getByRole('img').children[0].props.size;
+    Dimensions.set({ window: { ...before, width: 360, height: 640 } });
+    await startQuiz();
+    const withoutBars = discSize();
+    screen.unmount();
+    insets.mockImplementation(() => ({ top: 24, bottom: 48, left: 0, right: 0 }));
+    await startQuiz();
+    expect(discSize()).toBe(withoutBars - 72);
+    screen.unmount();
+    insets.mockImplementation(noInsets);
+    Dimensions.set({ window: before });
 });

@@ -1,8 +1,12 @@
+import type { RefObject } from 'react';
 import { AccessibilityInfo, type View } from 'react-native';
 
 /** Moves the screen reader's cursor to a view. */
-export function moveFocusTo(view: View | null): void {
-    if (view) {
-        AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
-    }
+export function moveFocusTo(target: RefObject<View | null>): void {
+    // The event goes out at once, but a new view is mounted only at the end of this task.
+    setTimeout(() => {
+        if (target.current) {
+            AccessibilityInfo.sendAccessibilityEvent(target.current, 'focus');
+        }
+    });
 }

@@ -41,9 +41,14 @@ export function endReveal(): void {
     }
 }
 
+/** Back to the start view. A quiz that was still running does not count. */
+export function leaveQuiz(): void {
+    useQuiz.setState({ session: IDLE_SESSION });
+}
+
 /** A running quiz is kept. */
 export function dismissResult(): void {
     if (useQuiz.getState().session.state === 'finished') {
-        useQuiz.setState({ session: IDLE_SESSION });
+        leaveQuiz();
     }
 }

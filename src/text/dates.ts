@@ -1,5 +1,5 @@
 import { dateOfDay, isoDateOf, MS_PER_MINUTE, weekdayOf } from '@/almanac/days';
-import { localDayOf, localFieldsOf } from '@/almanac/localTime';
+import { localDayOf, localFieldsOf, UTC } from '@/almanac/localTime';
 import type { CalendarMonth, EpochDay, Zone } from '@/types/calendar';
 import { monthName, weekdayName } from './dateNames';
 
@@ -41,8 +41,6 @@ export function nearbyDayText(day: EpochDay, relativeTo: EpochDay): string {
 function halfMinuteAfter(instantUtc: string): Date {
     return new Date(Date.parse(instantUtc) + MS_PER_MINUTE / 2);
 }
-
-const UTC: Zone = () => 0;
 
 /** "2027-01-22 12:18 UTC" */
 export function utcText(instantUtc: string): string {

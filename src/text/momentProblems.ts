@@ -9,3 +9,7 @@ export const MOMENT_PROBLEM_TEXT: Record<MomentProblem, string> = {
     tooLate: `Choose a date no later than ${isoDateOf(LAST_DAY)}`,
     clockTooLate: `Predictions end on ${isoDateOf(LAST_DAY)}. Check this device's clock`,
 };
+
+export function skippedTimeText(skippedTime: string, shownTime: string): string {
+    return `The clock skips ${skippedTime} that day, so this is ${shownTime}`;
+}

@@ -10,9 +10,9 @@ interface ConfirmationProps {
     visible: boolean;
     question: string;
     consequence: string;
-    confirmText: string;
-    onConfirm: () => void;
-    /** Called for either answer, before `onConfirm`. */
+    /** The answers other than Cancel, with the main one last. */
+    answers: { text: string; onChoose: () => void }[];
+    /** Called for every answer, before its `onChoose`. */
     onClose: () => void;
 }
 
@@ -21,15 +21,9 @@ export default function Confirmation({
     visible,
     question,
     consequence,
-    confirmText,
-    onConfirm,
+    answers,
     onClose,
 }: ConfirmationProps): ReactElement {
-    function confirm(): void {
-        onClose();
-        onConfirm();
-    }
-
     return (
         <ModalLayer visible={visible} label={question} onRequestClose={onClose}>
             <View style={styles.window}>
@@ -42,7 +36,17 @@ export default function Confirmation({
                     {/* The safe answer is first, and so has the focus. */}
                     <View style={styles.buttons}>
                         <PillButton quiet text="Cancel" onPress={onClose} />
-                        <PillButton text={confirmText} onPress={confirm} />
+                        {answers.map(({ text, onChoose }, place) => (
+                            <PillButton
+                                key={text}
+                                quiet={place < answers.length - 1}
+                                text={text}
+                                onPress={() => {
+                                    onClose();
+                                    onChoose();
+                                }}
+                            />
+                        ))}
                     </View>
                 </ScrollView>
             </View>

@@ -15,8 +15,6 @@ const card = () => screen.getByTestId('day-card');
 const shownDate = () =>
     screen.getByRole('heading', { name: /12:00 UTC/ }).props['aria-label'].split('.')[0];
 const sheetOffset = () => getAnimatedStyle(card()).transform[0].translateY;
-const lastFocused = () =>
-    jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall?.[0].props;
 
 async function pan(gesture: string, movement: object, state: State = State.END) {
     const events = [
@@ -145,6 +143,11 @@ describe('closing', () => {
         expect(panel).not.toHaveBeenCalled();
     });
 
+    test('a scroll goes on when the finger crosses into the header', async () => {
+        await app.launchAtCard('2027-01-22');
+        expect(getByGestureTestId('scroll').config.shouldCancelWhenOutside).toBe(false);
+    });
+
     test('scrolled content keeps a downward drag for itself', async () => {
         await app.launchAtCard('2027-01-22');
         fireEvent.scroll(screen.getByTestId('day-card-scroll'), {
@@ -206,12 +209,16 @@ describe('for everyone', () => {
     test("the focus enters the card, and returns to the last day's cell", async () => {
         await app.launchAtCard('2027-01-31');
         act(() => app.modal().props.onShow());
-        expect(lastFocused()['aria-label']).toBe('Sunday 31 January 2027. Figures for 12:00 UTC');
+        await app.wait(0);
+        expect(app.lastFocused()['aria-label']).toBe(
+            'Sunday 31 January 2027. Figures for 12:00 UTC',
+        );
         await app.press('Next day');
         await app.press('Close');
         await app.wait(500);
         if (Platform.OS === 'ios') act(() => app.modal().props.onDismiss());
-        expect(lastFocused().testID).toBe('day-2027-02-01');
+        await app.wait(0);
+        expect(app.lastFocused().testID).toBe('day-2027-02-01');
     });
 
     test.each([false, true])(

@@ -52,7 +52,7 @@ export default function DayCard({
             label={`Moon and tide on ${spokenDayText(day)}`}
             scrollRef={scrollRef}
             preferredHeight={CARD_HEIGHT}
-            onShow={() => moveFocusTo(titleRef.current)}
+            onShow={() => moveFocusTo(titleRef)}
             onRequestClose={onClose}
             onSwipe={onStep}
             header={

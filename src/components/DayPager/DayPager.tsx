@@ -29,7 +29,7 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
     // An arrow that becomes disabled would drop the focus outside the dialog.
     useEffect(() => {
         if (!hasPrevious || !hasNext) {
-            moveFocusTo(titleRef.current);
+            moveFocusTo(titleRef);
         }
     }, [hasPrevious, hasNext, titleRef]);
 

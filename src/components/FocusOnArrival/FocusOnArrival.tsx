@@ -5,15 +5,20 @@ import { styles } from './FocusOnArrival.styles';
 
 interface FocusOnArrivalProps {
     style?: StyleProp<ViewStyle>;
+    testID?: string;
     children: ReactNode;
 }
 
 /** Takes the focus when it appears, for views that replace the button that had it. */
-export default function FocusOnArrival({ style, children }: FocusOnArrivalProps): ReactElement {
+export default function FocusOnArrival({
+    style,
+    testID,
+    children,
+}: FocusOnArrivalProps): ReactElement {
     const ref = useRef<View>(null);
-    useEffect(() => moveFocusTo(ref.current), []);
+    useEffect(() => moveFocusTo(ref), []);
     return (
-        <View ref={ref} accessible tabIndex={-1} style={[styles.group, style]}>
+        <View ref={ref} testID={testID} accessible tabIndex={-1} style={[styles.group, style]}>
             {children}
         </View>
     );

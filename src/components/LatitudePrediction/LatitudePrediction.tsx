@@ -14,7 +14,10 @@ export default function LatitudePrediction({ instant }: LatitudePredictionProps)
 
     function commit(latitudeDeg: number): void {
         setDraft(null);
-        void saveLatitude(latitudeDeg);
+        // A touch that chose nothing must not count as a choice over a file that is yet to be read.
+        if (latitudeDeg !== saved) {
+            void saveLatitude(latitudeDeg);
+        }
     }
 
     return (

@@ -47,6 +47,7 @@ export default function LatitudeSlider({
                 onValueChange={(latitude) =>
                     (isSliding.current ? onDrag : onCommit)(Math.round(latitude))
                 }
+                // Also ends a cancelled touch, such as one on the thumb that became a scroll.
                 onSlidingComplete={(latitude) => {
                     isSliding.current = false;
                     onCommit(Math.round(latitude));

@@ -3,7 +3,8 @@ export interface LatitudeSliderProps {
     value: number;
     /** Where the thumb is during a drag, and otherwise null. */
     draft: number | null;
-    onDrag: (latitudeDeg: number) => void;
+    /** Null takes back a drag that was cancelled. */
+    onDrag: (latitudeDeg: number | null) => void;
     /** A drag was released, or a key or a screen reader moved the thumb. */
     onCommit: (latitudeDeg: number) => void;
 }

@@ -19,6 +19,12 @@ export default function LatitudeSlider({
     onCommit,
 }: LatitudeSliderProps): ReactElement {
     const inputRef = useRef<HTMLInputElement>(null);
+    // A touch on the track moves the thumb at once, before the browser knows that it is a scroll.
+    const isCancelled = useRef(false);
+
+    function endTouch(): void {
+        isCancelled.current = false;
+    }
 
     // The browser's own change event marks a release or a key press. React's fires on every move.
     useEffect(() => {
@@ -39,8 +45,14 @@ export default function LatitudeSlider({
             step={1}
             value={draft ?? value}
             onChange={({ nativeEvent, target }) =>
-                nativeEvent.type === 'input' && onDrag(target.valueAsNumber)
+                nativeEvent.type === 'input' && !isCancelled.current && onDrag(target.valueAsNumber)
             }
+            onPointerCancel={() => {
+                isCancelled.current = true;
+                onDrag(null);
+            }}
+            onTouchEnd={endTouch}
+            onTouchCancel={endTouch}
             style={SLIDER}
         />
     );

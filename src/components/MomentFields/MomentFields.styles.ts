@@ -5,5 +5,6 @@ export const styles = StyleSheet.create({
     group: { gap: spacing.tight },
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
     field: { flexGrow: 1, flexShrink: 1, gap: spacing.tight },
-    problem: { fontWeight: 'bold', color: colors.wrong },
+    message: { fontWeight: 'bold', color: colors.text },
+    problem: { color: colors.wrong },
 });

@@ -1,5 +1,4 @@
 import type { LocalFields } from '@/almanac/localTime';
-import type { ChangeMoment } from '@/hooks/useFutureMoment';
 import type { ClockReading } from '@/types/calendar';
 
 export interface MomentPickerProps {
@@ -7,6 +6,10 @@ export interface MomentPickerProps {
     label: string;
     fields: LocalFields;
     reading: ClockReading;
-    /** Not called when a picker is cancelled. */
-    onChange: ChangeMoment;
+    /** A finished choice. Not called when a picker is cancelled. */
+    onChoose: (text: string) => void;
+    /** In a browser, a key has changed the field, and more may follow. */
+    onType: (text: string) => void;
+    /** In a browser, Enter was pressed or the field was left. */
+    onFinish: () => void;
 }

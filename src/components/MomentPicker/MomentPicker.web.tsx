@@ -1,9 +1,8 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { type CSSProperties, type KeyboardEvent, type ReactElement, useRef } from 'react';
 import { localFieldsOf } from '@/almanac/localTime';
 import { colors, radii, sizes, spacing } from '@/tokens';
 import type { MomentPickerProps } from './MomentPicker.types';
 import { pickerLimits } from './pickerOptions';
-import { useTyping } from './useTyping';
 
 const FIELD: CSSProperties = {
     boxSizing: 'border-box',
@@ -19,14 +18,21 @@ const FIELD: CSSProperties = {
 };
 
 export default function MomentPicker(props: MomentPickerProps): ReactElement {
-    const { part, label, fields, reading, onChange } = props;
+    const { part, label, fields, reading, onChoose, onType, onFinish } = props;
     const { minimumDate, maximumDate } = pickerLimits(part, reading);
-    const typing = useTyping();
+    // A browser reports a whole date after every digit, most of them dates that nobody chose. Any
+    // other change, by an arrow key or the pop-up, is a choice.
+    const isTypingKeyDown = useRef(false);
 
-    function finishTyping(): void {
-        if (typing.finish()) {
-            onChange(part, fields[part], 'done');
+    function pressKey({ key }: KeyboardEvent): void {
+        isTypingKeyDown.current = /^(\S|Backspace|Delete)$/.test(key);
+        if (key === 'Enter') {
+            onFinish();
         }
+    }
+
+    function releaseKey(): void {
+        isTypingKeyDown.current = false;
     }
 
     return (
@@ -36,11 +42,11 @@ export default function MomentPicker(props: MomentPickerProps): ReactElement {
             value={fields[part]}
             min={minimumDate && localFieldsOf(minimumDate, reading.zone).date}
             max={maximumDate && localFieldsOf(maximumDate, reading.zone).date}
-            onKeyDown={(event) =>
-                event.key === 'Enter' ? finishTyping() : typing.onKeyDown(event)
-            }
-            onChange={(event) => onChange(part, event.target.value, typing.takeStage())}
-            onBlur={finishTyping}
+            onKeyDown={pressKey}
+            onKeyUp={releaseKey}
+            onFocus={releaseKey}
+            onChange={({ target }) => (isTypingKeyDown.current ? onType : onChoose)(target.value)}
+            onBlur={onFinish}
             style={FIELD}
         />
     );

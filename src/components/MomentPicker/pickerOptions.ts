@@ -1,5 +1,5 @@
 import { lastMoment, nearestMomentInRange } from '@/almanac/futureMoment';
-import { instantsAtWall, localFieldsOf, wallMsOfFields } from '@/almanac/localTime';
+import { instantsAtWall, localFieldsOf, UTC, wallMsOfFields } from '@/almanac/localTime';
 import type { ClockReading } from '@/types/calendar';
 import type { MomentPickerProps } from './MomentPicker.types';
 
@@ -11,6 +11,7 @@ interface PickerLimits {
 interface PickerOptions extends PickerLimits {
     mode: 'date' | 'time';
     value: Date;
+    timeZoneName?: string;
     onValueChange: (event: unknown, picked: Date) => void;
 }
 
@@ -27,13 +28,17 @@ export function pickerOptions({
     part,
     fields,
     reading,
-    onChange,
+    onChoose,
 }: MomentPickerProps): PickerOptions {
+    // Left in the device's zone, a picker would itself move a time that the clocks skip, without a
+    // word. So the time is picked in UTC, which skips none, and the date at noon.
+    const zone = part === 'time' ? UTC : reading.zone;
+    const shown = part === 'time' ? fields : { ...fields, time: '12:00' };
     return {
         ...pickerLimits(part, reading),
         mode: part,
-        value: instantsAtWall(wallMsOfFields(fields), reading.zone)[0],
-        onValueChange: (_event, picked) =>
-            onChange(part, localFieldsOf(picked, reading.zone)[part], 'done'),
+        value: instantsAtWall(wallMsOfFields(shown), zone)[0],
+        timeZoneName: part === 'time' ? 'UTC' : undefined,
+        onValueChange: (_event, picked) => onChoose(localFieldsOf(picked, zone)[part]),
     };
 }

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { clamp } from '@/almanac/maths';
 import { ROUND_COUNT, standardAngleOf } from '@/almanac/quiz';
 import Confirmation from '@/components/Confirmation/Confirmation';
@@ -8,7 +9,7 @@ import PillButton from '@/components/PillButton/PillButton';
 import QuizOption from '@/components/QuizOption/QuizOption';
 import Screen from '@/components/Screen/Screen';
 import SpokenDisc from '@/components/SpokenDisc/SpokenDisc';
-import { answerRound, endReveal, startQuiz } from '@/stores/quiz';
+import { answerRound, endReveal, leaveQuiz, startQuiz } from '@/stores/quiz';
 import { layout, typography } from '@/tokens';
 import type { QuizSession } from '@/types/quiz';
 import { styles } from './QuizPlay.styles';
@@ -19,11 +20,12 @@ interface QuizPlayProps {
 
 const REVEAL_MS = 1000;
 
-/** What everything but the disc needs of the window's height. */
+/** What everything but the disc needs of the height between the system's bars. */
 const HEIGHT_AROUND_DISC = 420;
 
 export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
     const { height } = useWindowDimensions();
+    const { top, bottom } = useSafeAreaInsets();
     const [isConfirming, setConfirming] = useState(false);
     const round = session.rounds[session.current];
 
@@ -40,7 +42,7 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
             title="Quiz"
             actions={<PillButton quiet text="New quiz" onPress={() => setConfirming(true)} />}
         >
-            <FocusOnArrival key={round.index} style={styles.question}>
+            <FocusOnArrival key={round.index} testID="quiz-question" style={styles.question}>
                 <View style={[layout.spread, styles.progress]}>
                     <Text style={typography.strong}>{`Round ${round.index}/${ROUND_COUNT}`}</Text>
                     <Text style={typography.body}>{`Score: ${session.score}`}</Text>
@@ -48,21 +50,26 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
                 <SpokenDisc
                     phaseAngleDeg={standardAngleOf(round.target)}
                     hemisphere="Northern"
-                    size={Math.round(clamp(height - HEIGHT_AROUND_DISC, 140, 240))}
+                    size={Math.round(clamp(height - top - bottom - HEIGHT_AROUND_DISC, 72, 240))}
                 />
                 <Text style={[typography.note, layout.centredText]}>
                     as seen from the Northern Hemisphere
                 </Text>
             </FocusOnArrival>
-            {round.options.map((name) => (
-                <QuizOption key={name} name={name} round={round} onChoose={answerRound} />
-            ))}
+            {/* Each round has buttons of its own, so a press cannot carry over into the next. */}
+            <View key={`options ${round.index}`} style={styles.options}>
+                {round.options.map((name) => (
+                    <QuizOption key={name} name={name} round={round} onChoose={answerRound} />
+                ))}
+            </View>
             <Confirmation
                 visible={isConfirming}
                 question="Start a new quiz?"
                 consequence="This one ends, and its score will not count."
-                confirmText="Start again"
-                onConfirm={startQuiz}
+                answers={[
+                    { text: 'End quiz', onChoose: leaveQuiz },
+                    { text: 'Start again', onChoose: startQuiz },
+                ]}
                 onClose={() => setConfirming(false)}
             />
         </Screen>

@@ -5,7 +5,9 @@ import FocusOnArrival from '@/components/FocusOnArrival/FocusOnArrival';
 import Notice from '@/components/Notice/Notice';
 import PillButton from '@/components/PillButton/PillButton';
 import Screen from '@/components/Screen/Screen';
-import { startQuiz } from '@/stores/quiz';
+import { leaveQuiz, startQuiz } from '@/stores/quiz';
+import { useSettings } from '@/stores/settings';
+import { bestScoreText } from '@/text/quiz';
 import { typography } from '@/tokens';
 import { styles } from './QuizResult.styles';
 
@@ -15,6 +17,7 @@ interface QuizResultProps {
 }
 
 export default function QuizResult({ score, beatBest }: QuizResultProps): ReactElement {
+    const best = useSettings(({ settings }) => settings.quizBest);
     return (
         <Screen title="Quiz">
             <FocusOnArrival>
@@ -22,9 +25,11 @@ export default function QuizResult({ score, beatBest }: QuizResultProps): ReactE
                     <Text style={typography.note}>Your score</Text>
                     <Text style={typography.figure}>{`${score}/${ROUND_COUNT}`}</Text>
                     {beatBest && <Text style={[typography.title, styles.newBest]}>New best!</Text>}
+                    <Text style={typography.body}>{bestScoreText(best)}</Text>
                 </Notice>
             </FocusOnArrival>
             <PillButton text="Play again" onPress={startQuiz} />
+            <PillButton quiet text="Done" onPress={leaveQuiz} />
         </Screen>
     );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native';
 import Confirmation from '@/components/Confirmation/Confirmation';
+import FocusOnArrival from '@/components/FocusOnArrival/FocusOnArrival';
 import Notice from '@/components/Notice/Notice';
 import PillButton from '@/components/PillButton/PillButton';
 import Screen from '@/components/Screen/Screen';
@@ -14,20 +15,21 @@ export default function QuizStart(): ReactElement {
     const [isConfirming, setConfirming] = useState(false);
     return (
         <Screen title="Quiz">
-            <Notice>
-                <Text style={[typography.body, layout.centredText]}>
-                    Name the phase of ten moons.
-                </Text>
-                <Text style={typography.title}>{bestScoreText(best)}</Text>
-            </Notice>
+            <FocusOnArrival>
+                <Notice>
+                    <Text style={[typography.body, layout.centredText]}>
+                        Name the phase of ten moons.
+                    </Text>
+                    <Text style={typography.title}>{bestScoreText(best)}</Text>
+                </Notice>
+            </FocusOnArrival>
             <PillButton text="Start" onPress={startQuiz} />
             <PillButton quiet text="Reset best score" onPress={() => setConfirming(true)} />
             <Confirmation
                 visible={isConfirming}
                 question="Reset your best score?"
                 consequence="This cannot be undone."
-                confirmText="Reset"
-                onConfirm={resetBestScore}
+                answers={[{ text: 'Reset', onChoose: resetBestScore }]}
                 onClose={() => setConfirming(false)}
             />
         </Screen>

@@ -7,8 +7,8 @@ import {
 } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { cancelPress } from '@/services/presses';
 import { useTiming } from '@/stores/motion';
-import { ignoreClickAfterDrag } from './ignoreClickAfterDrag';
 
 export interface SheetGestureHandlers {
     onRequestClose: () => void;
@@ -57,7 +57,7 @@ export function useSheetGestures(
                 .failOffsetY(-SLOP)
                 .onUpdate(({ translationY }) => pull.set(Math.max(0, translationY)))
                 .onEnd(({ translationY, velocityY }, completed) => {
-                    scheduleOnRN(ignoreClickAfterDrag);
+                    scheduleOnRN(cancelPress);
                     if (completed && isDecisive(translationY, velocityY, CLOSE_DISTANCE)) {
                         scheduleOnRN(onRequestClose);
                     } else {
@@ -72,7 +72,7 @@ export function useSheetGestures(
                 .failOffsetY([-SLOP, SLOP])
                 .onUpdate(({ translationX }) => sway.set(translationX * SWAY_PER_POINT))
                 .onEnd(({ translationX, velocityX }, completed) => {
-                    scheduleOnRN(ignoreClickAfterDrag);
+                    scheduleOnRN(cancelPress);
                     const side = Math.sign(translationX);
                     if (
                         completed &&
@@ -84,7 +84,8 @@ export function useSheetGestures(
                 });
 
         // Scrolling waits for the other two to fail, so only one of the three ever moves.
-        const scroll = Gesture.Native();
+        // Android would otherwise end a scroll when the finger crosses into the header.
+        const scroll = Gesture.Native().withTestId('scroll').shouldCancelWhenOutside(false);
         return {
             header: Gesture.Race(drag('header-drag'), swipe('header-swipe')),
             body: Gesture.Race(
