@@ -6,7 +6,7 @@ import { AccessibilityInfo, AppState, Modal, Platform } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
-import { useToast } from '@/stores/toast';
+import { useToast } from '@/stores/snackbar';
 import { DEFAULTS, QUIZ_ANSWERS } from './cases';
 import { disk } from './fakeFileSystem';
 

@@ -1,7 +1,7 @@
 import { getMoonIllumination } from 'suncalc';
 import type { DayFigures, EpochDay, TideDay } from '@/types/calendar';
 import type { TideTrend } from '@/types/moon';
-import { isDayInRange, noonOf } from './days';
+import { isDayInRange, noonOf } from '@/calendar/days';
 import { julianDayAt } from './instants';
 import { ageDaysAt, cosDeg, phaseAngleDegAtAge } from './meanMonth';
 import { moonStateAt } from './moonState';

@@ -1,4 +1,4 @@
-import { dayOfDate, MS_PER_DAY } from './days';
+import { dayOfDate, MS_PER_DAY } from '@/calendar/days';
 
 const UNIX_EPOCH_JULIAN_DAY = 2440587.5;
 

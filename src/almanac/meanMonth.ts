@@ -1,5 +1,5 @@
 // The average lunar month, which the age, angle, percent lit and coefficient all follow.
-import { mod, RADIANS_PER_DEGREE } from './maths';
+import { mod, RADIANS_PER_DEGREE } from '@/maths';
 
 const NEW_MOON_JULIAN_DAY = 2451550.1;
 export const SYNODIC_MONTH_DAYS = 29.530588853;

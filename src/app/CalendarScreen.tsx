@@ -1,10 +1,10 @@
 import { type ReactElement, useRef } from 'react';
 import type { View } from 'react-native';
-import { localDayOf } from '@/almanac/localTime';
-import { canStepMonth, selectedDayOf } from '@/almanac/months';
+import { localDayOf } from '@/calendar/localTime';
+import { canStepMonth, selectedDayOf } from '@/calendar/months';
 import DayCard from '@/components/DayCard/DayCard';
 import MonthGrid from '@/components/MonthGrid/MonthGrid';
-import RoundButton from '@/components/RoundButton/RoundButton';
+import RoundButton from '@/components/Button/RoundButton';
 import Screen from '@/components/Screen/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCalendar } from '@/hooks/useCalendar';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import EventList from '@/components/EventList/EventList';
-import LatitudePrediction from '@/components/LatitudePrediction/LatitudePrediction';
+import LatitudePrediction from '@/components/Prediction/Prediction';
 import MomentFields from '@/components/MomentFields/MomentFields';
 import Screen from '@/components/Screen/Screen';
 import { useClock } from '@/hooks/useClock';

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
-import QuizPlay from '@/components/QuizPlay/QuizPlay';
-import QuizResult from '@/components/QuizResult/QuizResult';
-import QuizStart from '@/components/QuizStart/QuizStart';
+import QuizPlay from '@/components/Quiz/QuizPlay';
+import QuizResult from '@/components/Quiz/QuizResult';
+import QuizStart from '@/components/Quiz/QuizStart';
 import { dismissResult, useQuiz } from '@/stores/quiz';
 import { spokenOutcome } from '@/text/quiz';
 

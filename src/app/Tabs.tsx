@@ -5,7 +5,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import Icon from '@/components/Icon/Icon';
-import TabButton from '@/components/TabButton/TabButton';
+import TabButton from './TabButton';
 import { colors, sizes } from '@/tokens';
 import CalendarScreen from './CalendarScreen';
 import PredictScreen from './PredictScreen';

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { selectedDayOf, stepMonth, viewOfDay, viewOfMonth } from '@/almanac/months';
+import { selectedDayOf, stepMonth, viewOfDay, viewOfMonth } from '@/calendar/months';
 import { shieldLastTap } from '@/stores/lastTap';
 import type { CalendarView, EpochDay } from '@/types/calendar';
 

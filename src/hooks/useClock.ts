@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
-import { MS_PER_MINUTE } from '@/almanac/days';
-import { mod } from '@/almanac/maths';
+import { MS_PER_MINUTE } from '@/calendar/days';
+import { mod } from '@/maths';
 import { readClock } from '@/services/clock';
 import type { ClockReading } from '@/types/calendar';
 

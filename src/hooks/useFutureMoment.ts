@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { checkMoment, defaultMoment, type MomentProblem } from '@/almanac/futureMoment';
-import { type LocalFields, localFieldsOf } from '@/almanac/localTime';
+import { checkMoment, defaultMoment, type MomentProblem } from '@/calendar/futureMoment';
+import { type LocalFields, localFieldsOf } from '@/calendar/localTime';
 import type { ClockReading } from '@/types/calendar';
 
 export interface FutureMoment {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { RANGE_END, RANGE_START } from '@test/oracle';
-import { instantsAtWall, wallMsAt } from '@/almanac/localTime';
+import { instantsAtWall, wallMsAt } from '@/calendar/localTime';
 import { clock } from './clock';
 
 const ZONES = [

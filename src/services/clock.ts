@@ -1,4 +1,4 @@
-import { dayOfDate, MS_PER_DAY } from '@/almanac/days';
+import { dayOfDate, MS_PER_DAY } from '@/calendar/days';
 import type { ClockReading, Zone } from '@/types/calendar';
 
 interface Clock {

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { LATITUDE_LIMIT_DEG } from '@/almanac/latitude';
-import { ROUND_COUNT } from '@/almanac/quiz';
+import { ROUND_COUNT } from '@/quiz/rules';
 import type { Settings } from '@/types/settings';
 
 export const DEFAULT_SETTINGS: Settings = { latitudeDeg: 0, quizBest: null, schemaVersion: 1 };

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { afterReveal, IDLE_SESSION, isNewBest, newSession, withAnswer } from '@/almanac/quiz';
+import { afterReveal, IDLE_SESSION, isNewBest, newSession, withAnswer } from '@/quiz/rules';
 import { haptics } from '@/services/haptics';
 import type { PhaseName } from '@/types/moon';
 import type { QuizSession } from '@/types/quiz';

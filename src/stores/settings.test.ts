@@ -8,7 +8,7 @@ import {
     saveScoreIfBest,
     useSettings,
 } from './settings';
-import { useToast } from './toast';
+import { useToast } from './snackbar';
 
 const STORED = { latitudeDeg: 51, quizBest: 8, schemaVersion: 1 };
 const inMemory = () => useSettings.getState().settings;

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 import { hemisphereAt } from '@/almanac/latitude';
-import { isNewBest } from '@/almanac/quiz';
+import { isNewBest } from '@/quiz/rules';
 import { DEFAULT_SETTINGS } from '@/services/settingsRecord';
 import { settingsStore } from '@/services/settingsStore';
 import type { Hemisphere } from '@/types/moon';
 import type { Settings } from '@/types/settings';
-import { showToast } from './toast';
+import { showToast } from './snackbar';
 
 /** Applying a run of these twice must give the same as applying it once. */
 type Change = (settings: Settings) => Settings;

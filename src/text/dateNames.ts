@@ -1,5 +1,5 @@
 // Only names come from Intl. Left to itself it would also bring the locale's calendar and digits.
-import { dayOfDate, noonOf } from '@/almanac/days';
+import { dayOfDate, noonOf } from '@/calendar/days';
 
 type Width = 'long' | 'short' | 'narrow';
 type Namer = (month: number, day: number) => string;

@@ -1,5 +1,5 @@
-import { dateOfDay, isoDateOf, MS_PER_MINUTE, weekdayOf } from '@/almanac/days';
-import { localDayOf, localFieldsOf, UTC } from '@/almanac/localTime';
+import { dateOfDay, isoDateOf, MS_PER_MINUTE, weekdayOf } from '@/calendar/days';
+import { localDayOf, localFieldsOf, UTC } from '@/calendar/localTime';
 import type { CalendarMonth, EpochDay, Zone } from '@/types/calendar';
 import { monthName, weekdayName } from './dateNames';
 

@@ -1,5 +1,5 @@
-import { FIRST_DAY, isoDateOf, LAST_DAY } from '@/almanac/days';
-import type { MomentProblem } from '@/almanac/futureMoment';
+import { FIRST_DAY, isoDateOf, LAST_DAY } from '@/calendar/days';
+import type { MomentProblem } from '@/calendar/futureMoment';
 
 export const MOMENT_PROBLEM_TEXT: Record<MomentProblem, string> = {
     incompleteDate: 'Enter a complete, valid date',

@@ -1,4 +1,4 @@
-import { ROUND_COUNT } from '@/almanac/quiz';
+import { ROUND_COUNT } from '@/quiz/rules';
 import type { QuizSession } from '@/types/quiz';
 
 /** "Best: 7/10" or "Best: —" */

@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { CAPTION, minutesFrom, TRICKY_CARDS, WORKED_DAYS } from '@test/cases';
 import * as app from '@test/phone';
-import * as sheetPanel from '@/components/SheetPanel/SheetPanel';
+import * as sheetPanel from '@/components/Sheet/SheetPanel';
 
 const [[, setReducedMotion]] = jest
     .mocked(AccessibilityInfo.addEventListener)

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { nextPhaseEvents } from '@/almanac';
-import EventRow from '@/components/EventRow/EventRow';
+import EventRow from './EventRow';
 import { layout, typography } from '@/tokens';
 
 interface EventListProps {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { Text, View } from 'react-native';
-import type { LocalFields } from '@/almanac/localTime';
-import MomentPicker from '@/components/MomentPicker/MomentPicker';
+import type { LocalFields } from '@/calendar/localTime';
+import MomentPicker from './MomentPicker';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FutureMoment } from '@/hooks/useFutureMoment';
 import { MOMENT_PROBLEM_TEXT, skippedTimeText } from '@/text/momentProblems';

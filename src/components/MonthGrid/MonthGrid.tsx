@@ -1,9 +1,9 @@
 import { type ReactElement, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { clamp } from '@/almanac/maths';
-import { selectedDayOf, weeksOf } from '@/almanac/months';
-import WeekdayRow from '@/components/WeekdayRow/WeekdayRow';
-import WeekRow, { type WeekRowProps } from '@/components/WeekRow/WeekRow';
+import { clamp } from '@/maths';
+import { selectedDayOf, weeksOf } from '@/calendar/months';
+import WeekdayRow from './WeekdayRow';
+import WeekRow, { type WeekRowProps } from './WeekRow';
 import { sizes } from '@/tokens';
 import type { CalendarView } from '@/types/calendar';
 import { styles } from './MonthGrid.styles';

@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import ModalLayer from '@/components/ModalLayer/ModalLayer';
-import SheetPanel, { type SheetPanelProps } from '@/components/SheetPanel/SheetPanel';
+import SheetPanel, { type SheetPanelProps } from './SheetPanel';
 
 interface SheetProps extends Omit<SheetPanelProps, 'onSlidOut'> {
     label: string;

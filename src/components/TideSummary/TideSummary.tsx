@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import Chip from '@/components/Chip/Chip';
-import CoefficientBar from '@/components/CoefficientBar/CoefficientBar';
+import Chip from './Chip';
+import CoefficientBar from './CoefficientBar';
 import type { IconName } from '@/components/Icon/Icon';
 import { layout, typography } from '@/tokens';
 import type { MoonState, TideTrend } from '@/types/moon';

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { Text } from 'react-native';
+import Notice from '@/components/Notice/Notice';
+import PillButton from '@/components/Button/PillButton';
+import Screen from '@/components/Screen/Screen';
+import { layout, typography } from '@/tokens';
+
+export default function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+    return (
+        <Screen title="Something went wrong">
+            <Notice>
+                <Text role="alert" style={[typography.body, layout.centredText]}>
+                    The almanac could not show this screen. Your latitude and best score are safe.
+                </Text>
+            </Notice>
+            <PillButton text="Try again" onPress={() => resetErrorBoundary()} />
+        </Screen>
+    );
+}

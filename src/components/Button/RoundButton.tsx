@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import Icon, { type IconName } from '@/components/Icon/Icon';
+import Tappable from './Tappable';
+import { colors } from '@/tokens';
+import { styles } from './RoundButton.styles';
+
+interface RoundButtonProps {
+    icon: IconName;
+    label: string;
+    onPress: () => void;
+    disabled?: boolean;
+    /** Grey rather than the accent. */
+    quiet?: boolean;
+}
+
+export default function RoundButton({
+    icon,
+    label,
+    onPress,
+    disabled = false,
+    quiet = false,
+}: RoundButtonProps): ReactElement {
+    const isGrey = quiet || disabled;
+    return (
+        <Tappable
+            aria-label={label}
+            disabled={disabled}
+            onPress={onPress}
+            style={[styles.button, isGrey && styles.grey, disabled && styles.disabled]}
+        >
+            <Icon name={icon} color={isGrey ? colors.text : colors.onAccent} />
+        </Tappable>
+    );
+}

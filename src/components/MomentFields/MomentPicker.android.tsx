@@ -1,0 +1,27 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import Tappable from '@/components/Button/Tappable';
+import { typography } from '@/tokens';
+import { styles } from './MomentPicker.styles';
+import type { MomentPickerProps } from './MomentPicker.types';
+import { pickerOptions } from './pickerOptions';
+
+const MONDAY = 1;
+
+/** Opens the dialog by a call, since the component would reopen it whenever a prop changed. */
+export default function MomentPicker(props: MomentPickerProps): ReactElement {
+    const text = props.fields[props.part];
+    return (
+        <Tappable
+            aria-label={props.label}
+            aria-valuetext={text}
+            onPress={() =>
+                DateTimePickerAndroid.open({ ...pickerOptions(props), firstDayOfWeek: MONDAY })
+            }
+            style={styles.field}
+        >
+            <Text style={typography.body}>{text}</Text>
+        </Tappable>
+    );
+}

@@ -1,0 +1,15 @@
+import type { LocalFields } from '@/calendar/localTime';
+import type { ClockReading } from '@/types/calendar';
+
+export interface MomentPickerProps {
+    part: keyof LocalFields;
+    label: string;
+    fields: LocalFields;
+    reading: ClockReading;
+    /** A finished choice. Not called when a picker is cancelled. */
+    onChoose: (text: string) => void;
+    /** In a browser, a key has changed the field, and more may follow. */
+    onType: (text: string) => void;
+    /** In a browser, Enter was pressed or the field was left. */
+    onFinish: () => void;
+}
