@@ -37,6 +37,7 @@ const config: ExpoConfig = {
         ],
     },
     web: { favicon: './assets/icons/favicon.png', themeColor: SCREEN_COLOR },
+    experiments: { reactCompiler: true },
     plugins: [
         // An app built with the iOS 27 SDK stops at launch unless it adopts scenes.
         ['expo-build-properties', { ios: { enableSceneSupport: true } }],

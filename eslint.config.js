@@ -1,9 +1,27 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const forbidImports = (...group) => ['error', { patterns: [{ group }] }];
-const upperLayers = ['@/app/*', '@/components/*', '@/hooks/*', '@/stores/*'];
 const tests = ['**/*.test.*'];
+
+// Each may import only from those after it.
+const UPPER_LAYERS = ['app', 'components', 'hooks', 'stores', 'services', 'tokens.ts', 'text'];
+const PURE_LAYERS = ['quiz', 'almanac', 'calendar', 'types', 'maths.ts'];
+const layers = [...UPPER_LAYERS, ...PURE_LAYERS].map((name) => `./src/${name}`);
+
+const LOCAL_TIME = [
+    'MemberExpression[property.name=/^[gs]et(FullYear|Year|Month|Date|Day|Hours|Minutes|Seconds|Milliseconds|TimezoneOffset)$/]',
+    'MemberExpression[property.name=/^to(Locale)?(Date|Time)String$|^toLocaleString$/]',
+    'NewExpression[callee.name="Date"][arguments.length>1]',
+].map((selector) => ({
+    selector,
+    message: "Hermes keeps Date's local time in the zone of the launch. Use a Zone from the clock.",
+}));
+
+const CLOCK_AND_CHANCE = [
+    'NewExpression[callee.name="Date"][arguments.length=0]',
+    'MemberExpression[object.name="Date"][property.name="now"]',
+    'MemberExpression[object.name="Math"][property.name="random"]',
+].map((selector) => ({ selector, message: 'A pure rule takes this as an argument.' }));
 
 module.exports = defineConfig([
     { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
@@ -21,34 +39,42 @@ module.exports = defineConfig([
                 'error',
                 { allowExpressions: true },
             ],
+            'import/no-restricted-paths': [
+                'error',
+                {
+                    zones: layers.slice(1).map((target, place) => ({
+                        target,
+                        from: layers.slice(0, place + 1),
+                        message: 'Imports point down the layers: see docs/architecture.md.',
+                    })),
+                },
+            ],
+            'import/order': [
+                'error',
+                {
+                    groups: [['builtin', 'external'], 'internal', ['index', 'sibling']],
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                },
+            ],
+            'no-restricted-syntax': ['error', ...LOCAL_TIME],
         },
     },
-    // Imports point one way: app, then components, hooks and stores, then the rest.
     {
-        files: ['src/{components,hooks,stores}/**'],
-        ignores: tests,
-        rules: { 'no-restricted-imports': forbidImports('@/app/*') },
-    },
-    {
-        files: ['src/{services,text,types}/**'],
-        rules: { 'no-restricted-imports': forbidImports(...upperLayers) },
-    },
-    {
-        files: ['src/almanac/**'],
+        files: [`src/{${PURE_LAYERS}}`, `src/{${PURE_LAYERS}}/**`],
         ignores: tests,
         rules: {
-            'no-restricted-imports': forbidImports(
-                ...upperLayers,
-                '@/services/*',
-                '@/text/*',
-                'react*',
-                'expo*',
-            ),
-            'no-restricted-properties': [
+            'no-restricted-imports': [
                 'error',
-                { object: 'Date', property: 'now' },
-                { object: 'Math', property: 'random' },
+                {
+                    patterns: [
+                        {
+                            regex: '^(?!\\.|@/|suncalc$)',
+                            message: 'A pure rule uses no React, storage or other package.',
+                        },
+                    ],
+                },
             ],
+            'no-restricted-syntax': ['error', ...LOCAL_TIME, ...CLOCK_AND_CHANCE],
         },
     },
 ]);

@@ -6,6 +6,13 @@ const shared = {
 const phone = (platform) => ({
     ...shared,
     preset: `jest-expo/${platform}`,
+    // The app relies on the React Compiler, so the tests compile it as Metro does.
+    transform: {
+        '\\.[jt]sx?$': [
+            'babel-jest',
+            { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+    },
     testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts', '<rootDir>/test/setupPhone.tsx'],
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { CAPTION } from '../test/cases';
-import { expect, test } from './app';
+import { centreOf, expect, test } from './app';
 import { tour } from './tour';
 
 test('axe-core finds no violations in any view', async ({ app, page }) => {
@@ -164,8 +164,28 @@ for (const [width, height] of [
         }) => {
             await page.setViewportSize({ width, height });
             await app.launch({ now: '2026-09-14T09:30Z' });
-            if (isDoubled) await app.doubleText();
+            if (isDoubled) await app.scaleText(2);
             await tour(app, (view) => expect.poll(() => layoutFaults(page), view).toEqual([]));
         });
     }
 }
+
+test('the weekdays and the strip go back to their usual form when the text shrinks again', async ({
+    app,
+}) => {
+    await app.launchAtCard('2027-01-22');
+    const stripRows = async () =>
+        new Set(
+            (await Promise.all((await app.button(/^Coefficient/).all()).map(centreOf))).map(
+                ({ y }) => y,
+            ),
+        ).size;
+    for (const [scale, weekdays, rows] of [
+        [2, 'M T W T F S S', 2],
+        [1, 'Mon Tue Wed Thu Fri Sat Sun', 1],
+    ] as const) {
+        await app.scaleText(scale);
+        await expect(app.id('weekdays')).toHaveText(weekdays, { useInnerText: true });
+        await expect.poll(stripRows).toBe(rows);
+    }
+});

@@ -76,7 +76,7 @@ export class App {
 
     async cardAtRest() {
         await expect(this.card).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
-        await expect(this.id('tap-shield')).toHaveCount(0);
+        await expect(this.id('double-tap-guard')).toHaveCount(0);
     }
 
     async expectCardOn(date: string) {
@@ -90,10 +90,13 @@ export class App {
         await expect(this.card).toHaveCount(0);
     }
 
-    async doubleTap(target: Locator) {
+    async doubleTap(target: Locator, gapMs = 60) {
+        await target.tap({ trial: true });
         const { x, y } = await centreOf(target);
-        await this.page.mouse.dblclick(x, y, { delay: 20 });
-        await expect(this.id('tap-shield')).toHaveCount(0);
+        await this.page.touchscreen.tap(x, y);
+        await this.page.waitForTimeout(gapMs);
+        await this.page.touchscreen.tap(x, y);
+        await expect(this.id('double-tap-guard')).toHaveCount(0);
     }
 
     /** Real touch events, so that the browser's own scrolling takes part. */
@@ -120,21 +123,24 @@ export class App {
         await session.detach();
     }
 
-    /** A browser has no system text size, so this doubles every text, now and as it appears. */
-    doubleText() {
-        return this.page.evaluate(() => {
-            const doubled = new WeakSet<Element>();
+    /** A browser has no system text size, so this scales every text, now and as it appears. */
+    scaleText(scale: number) {
+        return this.page.evaluate((scale) => {
+            const isFirstCall = !document.body.style.getPropertyValue('--text-scale');
+            document.body.style.setProperty('--text-scale', `${scale}`);
+            if (!isFirstCall) return;
+            const scaled = new WeakSet<Element>();
             const enlarge = () => {
                 const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto], input')];
-                for (const text of texts.filter((each) => !doubled.has(each))) {
+                for (const text of texts.filter((each) => !scaled.has(each))) {
                     const { fontSize, lineHeight, fontFamily } = getComputedStyle(text);
                     // Icons do not follow the text size on a phone either.
                     if (!text.textContent && text.tagName !== 'INPUT') continue;
-                    doubled.add(text);
+                    scaled.add(text);
                     if (/ionicons/i.test(fontFamily)) continue;
-                    text.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+                    text.style.fontSize = `calc(${fontSize} * var(--text-scale))`;
                     if (lineHeight !== 'normal')
-                        text.style.lineHeight = `${2 * parseFloat(lineHeight)}px`;
+                        text.style.lineHeight = `calc(${lineHeight} * var(--text-scale))`;
                 }
             };
             enlarge();
@@ -142,7 +148,7 @@ export class App {
                 childList: true,
                 subtree: true,
             });
-        });
+        }, scale);
     }
 }
 

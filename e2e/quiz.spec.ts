@@ -17,6 +17,17 @@ for (const answer of ['Start again', 'Cancel']) {
     });
 }
 
+test('a double tap on End quiz reaches nothing on the start view', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 520 });
+    await app.launch();
+    await app.goTo('Quiz');
+    await app.button('Start').click();
+    await app.button('New quiz').click();
+    await app.doubleTap(app.button('End quiz'));
+    await expect(app.button('Start')).toBeVisible();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a whole quiz can be played from a keyboard', async ({ app, page }) => {
     await app.launch();
     await page.getByRole('tab', { name: 'Quiz' }).press('Space');

@@ -21,17 +21,32 @@ export async function tour(app: App, look: (view: string) => Promise<unknown>) {
     await look('Predict with an error');
 
     await app.goTo('Quiz');
+    await expect(app.button('Reset best score')).toBeVisible();
     await look('quiz start');
     await app.button('Start').click();
+    await expect(app.text('Round 1/10')).toBeVisible();
     await look('quiz round');
     await app.button('New quiz').click();
     await expect(app.page.getByRole('dialog')).toBeVisible();
     await look('confirmation');
     await app.button('Cancel').click();
-    for (let round = 1; round <= 10; round++) {
+
+    // A look can take longer than the reveal, so its one-second timer is held back meanwhile.
+    await app.page.evaluate(`{
+        const later = setTimeout;
+        setTimeout = (run, ms, ...rest) => {
+            if (ms !== 1000) return later(run, ms, ...rest);
+            [setTimeout, window.endReveal] = [later, run];
+        };
+    } null`);
+    await answer(app, false);
+    await look('quiz reveal');
+    await expect(app.button(/wrong answer$/)).toBeVisible();
+    await app.page.evaluate('endReveal()');
+
+    for (let round = 2; round <= 10; round++) {
         await expect(app.text(`Round ${round}/10`)).toBeVisible();
-        await answer(app, round > 1);
-        if (round === 1) await look('quiz reveal');
+        await answer(app, true);
     }
     await expect(app.text('New best!')).toBeVisible();
     await look('quiz result');

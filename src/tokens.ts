@@ -58,6 +58,8 @@ export const layout = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.card,
     },
+    /** With `card`, for a few centred lines. */
+    notice: { alignItems: 'center', paddingVertical: 25 },
     column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
     /** Two things at either end of a line, or on two lines when large text needs the room. */
     spread: {

@@ -6,7 +6,7 @@ import { AccessibilityInfo, AppState, Modal, Platform } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
-import { useToast } from '@/stores/snackbar';
+import { useSnackbar } from '@/stores/snackbar';
 import { DEFAULTS, QUIZ_ANSWERS } from './cases';
 import { disk } from './fakeFileSystem';
 
@@ -20,7 +20,7 @@ export async function launch({ now = '2027-01-06T09:30Z', ...settings } = {}) {
         disk.put(JSON.stringify({ ...DEFAULTS, ...settings }));
     }
     // A new process remembers nothing but the disk.
-    for (const store of [useSettings, useQuiz, useToast]) {
+    for (const store of [useSettings, useQuiz, useSnackbar]) {
         store.setState(store.getInitialState());
     }
     render(<App />);
@@ -32,10 +32,8 @@ export async function restart() {
     await launch({ now: new Date().toISOString() });
 }
 
-export const TAP = { nativeEvent: { pageX: 100, pageY: 100 } };
-
 export async function tap(element: Element) {
-    fireEvent.press(element, TAP);
+    fireEvent.press(element);
     await wait(0);
 }
 
@@ -77,6 +75,14 @@ export async function launchAtCard(date: string, options = {}) {
 
 export const lastFocused = () =>
     jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.lastCall?.[0].props;
+
+/** Reports the layout that a phone would, for a text size and a width. */
+export async function layOutText(scale: number, width: number) {
+    for (const { props } of screen.getAllByTestId('text-gauge', { includeHiddenElements: true })) {
+        const layout = { width, height: scale * props.style.lineHeight };
+        await act(async () => props.onLayout({ nativeEvent: { layout } }));
+    }
+}
 
 export const modal = () => screen.UNSAFE_getByType(Modal);
 

@@ -1,9 +1,8 @@
 import { getMoonIllumination } from 'suncalc';
+import { isDayInRange, noonOf } from '@/calendar/days';
 import type { DayFigures, EpochDay, TideDay } from '@/types/calendar';
 import type { TideTrend } from '@/types/moon';
-import { isDayInRange, noonOf } from '@/calendar/days';
 import { julianDayAt } from './instants';
-import { ageDaysAt, cosDeg, phaseAngleDegAtAge } from './meanMonth';
 import { moonStateAt } from './moonState';
 import { eventOfQuarter, namingQuarterAt, nextPhaseEvents } from './phaseEvents';
 import { trendOf, unroundedCoefficient } from './tide';
@@ -40,8 +39,7 @@ function tideOn(day: EpochDay): TideDay {
 }
 
 function unroundedCoefficientOn(day: EpochDay): number {
-    const julianDay = julianDayAt(noonOf(day).getTime());
-    return unroundedCoefficient(julianDay, cosDeg(phaseAngleDegAtAge(ageDaysAt(julianDay))));
+    return unroundedCoefficient(julianDayAt(noonOf(day).getTime()));
 }
 
 function trendOn(day: EpochDay): TideTrend {

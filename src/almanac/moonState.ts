@@ -11,13 +11,12 @@ export function moonStateAt(instant: Date): MoonState {
     const julianDay = julianDayAt(ms);
     const ageDays = ageDaysAt(julianDay);
     const phaseAngleDeg = phaseAngleDegAtAge(ageDays);
-    const cosPhaseAngle = cosDeg(phaseAngleDeg);
-    const coefficient = Math.round(unroundedCoefficient(julianDay, cosPhaseAngle));
+    const coefficient = Math.round(unroundedCoefficient(julianDay));
     return {
         instantUtc: instant.toISOString(),
         ageDays,
         phaseAngleDeg,
-        illuminationPct: Math.round((100 * (1 - cosPhaseAngle)) / 2),
+        illuminationPct: Math.round((100 * (1 - cosDeg(phaseAngleDeg))) / 2),
         phaseName: phaseNameAt(ms, phaseAngleDeg),
         waxing: phaseAngleDeg < 180,
         coefficient,

@@ -1,5 +1,5 @@
-import type { PhaseEvent } from '@/types/moon';
 import { MS_PER_DAY } from '@/calendar/days';
+import type { PhaseEvent } from '@/types/moon';
 import { checkCount, checkedMs, julianDayAt, msAtJulianDay } from './instants';
 import { SYNODIC_MONTH_DAYS } from './meanMonth';
 import { EVENT_KINDS } from './phaseNames';

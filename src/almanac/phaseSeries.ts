@@ -1,7 +1,7 @@
 // The phase series of Meeus, Astronomical Algorithms, chapter 49. An event is identified by its
 // "quarter": 0 is the new moon of 2000-01-06, 1 the first quarter after it, −1 the last before.
-import { deltaTSeconds } from './deltaT';
 import { RADIANS_PER_DEGREE } from '@/maths';
+import { deltaTSeconds } from './deltaT';
 import { PERIODIC_TERMS, PLANETARY_TERMS } from './phaseTerms';
 
 const EPOCH_JULIAN_DAY = 2451550.09766;

@@ -1,4 +1,5 @@
 import type { TideBand, TideTrend } from '@/types/moon';
+import { ageDaysAt, cosDeg, phaseAngleDegAtAge } from './meanMonth';
 
 export const COEFFICIENT_MIN = 40;
 export const COEFFICIENT_MAX = 120;
@@ -9,8 +10,8 @@ const ANOMALISTIC_MONTH_DAYS = 27.55455;
 const TURN = 2 * Math.PI;
 
 /** Both parts lie in 0..1 and their weights add to 1, so the result never leaves the scale. */
-export function unroundedCoefficient(julianDay: number, cosPhaseAngle: number): number {
-    const alignment = Math.abs(cosPhaseAngle);
+export function unroundedCoefficient(julianDay: number): number {
+    const alignment = Math.abs(cosDeg(phaseAngleDegAtAge(ageDaysAt(julianDay))));
     const nearness =
         (1 + Math.cos((TURN * (julianDay - PERIGEE_JULIAN_DAY)) / ANOMALISTIC_MONTH_DAYS)) / 2;
     return COEFFICIENT_MIN + COEFFICIENT_SPAN * (0.7 * alignment + 0.3 * nearness);

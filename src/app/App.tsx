@@ -5,11 +5,10 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import CrashScreen from './CrashScreen';
-import TapShield from '@/components/TapShield/TapShield';
-import Toast from '@/components/Snackbar/Snackbar';
+import Snackbar from '@/components/Snackbar/Snackbar';
 import { loadSettings, useSettings } from '@/stores/settings';
 import { colors, layout } from '@/tokens';
+import CrashScreen from './CrashScreen';
 import Tabs from './Tabs';
 
 export default function App(): ReactElement {
@@ -32,8 +31,7 @@ export default function App(): ReactElement {
                 <ErrorBoundary FallbackComponent={CrashScreen}>
                     {isLoaded && <Tabs />}
                 </ErrorBoundary>
-                <Toast />
-                <TapShield />
+                <Snackbar />
             </SafeAreaProvider>
         </View>
     );

@@ -1,27 +1,34 @@
-import { type ReactElement, useRef } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { localDayOf } from '@/calendar/localTime';
 import { canStepMonth, selectedDayOf } from '@/calendar/months';
+import RoundButton from '@/components/Button/RoundButton';
 import DayCard from '@/components/DayCard/DayCard';
 import MonthGrid from '@/components/MonthGrid/MonthGrid';
-import RoundButton from '@/components/Button/RoundButton';
 import Screen from '@/components/Screen/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useCalendar } from '@/hooks/useCalendar';
+import { useCalendarView } from '@/hooks/useCalendarView';
 import { useClock } from '@/hooks/useClock';
 import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
 import { monthText } from '@/text/dates';
+import type { EpochDay } from '@/types/calendar';
 
 export default function CalendarScreen(): ReactElement {
     const { now, zone } = useClock();
     const today = localDayOf(now, zone);
     const hemisphere = useHemisphere();
-    const { view, ...calendar } = useCalendar(today);
+    const [isCardOpen, setCardOpen] = useState(false);
+    const { view, showDay, changeDay, changeMonth } = useCalendarView(today, isCardOpen);
     const selectedDay = selectedDayOf(view);
     const selectedCellRef = useRef<View>(null);
     // The card speaks for itself when it is what changed the month.
     useAnnouncement(selectedDay === null ? monthText(view) : null);
+
+    function openCard(day: EpochDay): void {
+        showDay(day);
+        setCardOpen(true);
+    }
 
     return (
         <>
@@ -33,13 +40,13 @@ export default function CalendarScreen(): ReactElement {
                             icon="chevron-back"
                             label="Previous month"
                             disabled={!canStepMonth(view, -1)}
-                            onPress={() => calendar.changeMonth(-1)}
+                            onPress={() => changeMonth(-1)}
                         />
                         <RoundButton
                             icon="chevron-forward"
                             label="Next month"
                             disabled={!canStepMonth(view, 1)}
-                            onPress={() => calendar.changeMonth(1)}
+                            onPress={() => changeMonth(1)}
                         />
                     </>
                 }
@@ -49,7 +56,7 @@ export default function CalendarScreen(): ReactElement {
                     today={today}
                     hemisphere={hemisphere}
                     selectedCellRef={selectedCellRef}
-                    onOpen={calendar.openDay}
+                    onOpen={openCard}
                 />
             </Screen>
             {selectedDay !== null && (
@@ -57,10 +64,10 @@ export default function CalendarScreen(): ReactElement {
                     day={selectedDay}
                     zone={zone}
                     hemisphere={hemisphere}
-                    isOpen={calendar.isCardOpen}
-                    onChoose={calendar.chooseDay}
-                    onStep={calendar.stepDay}
-                    onClose={calendar.closeCard}
+                    isOpen={isCardOpen}
+                    onChoose={showDay}
+                    onStep={changeDay}
+                    onClose={() => setCardOpen(false)}
                     onHidden={() => moveFocusTo(selectedCellRef)}
                 />
             )}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
-import { Text } from 'react-native';
-import Notice from '@/components/Notice/Notice';
+import { Text, View } from 'react-native';
 import PillButton from '@/components/Button/PillButton';
 import Screen from '@/components/Screen/Screen';
 import { layout, typography } from '@/tokens';
@@ -9,11 +8,11 @@ import { layout, typography } from '@/tokens';
 export default function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
     return (
         <Screen title="Something went wrong">
-            <Notice>
+            <View style={[layout.card, layout.notice]}>
                 <Text role="alert" style={[typography.body, layout.centredText]}>
                     The almanac could not show this screen. Your latitude and best score are safe.
                 </Text>
-            </Notice>
+            </View>
             <PillButton text="Try again" onPress={() => resetErrorBoundary()} />
         </Screen>
     );

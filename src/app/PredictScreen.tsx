@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import EventList from '@/components/EventList/EventList';
-import LatitudePrediction from '@/components/Prediction/Prediction';
 import MomentFields from '@/components/MomentFields/MomentFields';
+import Prediction from '@/components/Prediction/Prediction';
 import Screen from '@/components/Screen/Screen';
 import { useClock } from '@/hooks/useClock';
 import { useFutureMoment } from '@/hooks/useFutureMoment';
@@ -12,7 +12,7 @@ export default function PredictScreen(): ReactElement {
     return (
         <Screen title="Predict">
             <MomentFields {...entry} reading={reading} />
-            <LatitudePrediction instant={instant} />
+            <Prediction instant={instant} />
             <EventList after={instant} />
         </Screen>
     );

@@ -2,7 +2,7 @@ import type { BottomTabBarButtonProps } from '@react-navigation/bottom-tabs';
 import type { KeyboardEvent, ReactElement } from 'react';
 import { Platform } from 'react-native';
 import Tappable from '@/components/Button/Tappable';
-import { styles } from './TabButton.styles';
+import { styles } from './Tabs.styles';
 
 // In a browser only a true button answers the space bar by itself.
 const SPACE_PRESSES = Platform.select<object>({

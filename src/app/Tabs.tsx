@@ -5,11 +5,11 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import Icon from '@/components/Icon/Icon';
-import TabButton from './TabButton';
 import { colors, sizes } from '@/tokens';
 import CalendarScreen from './CalendarScreen';
 import PredictScreen from './PredictScreen';
 import QuizScreen from './QuizScreen';
+import TabButton from './TabButton';
 import { styles } from './Tabs.styles';
 import TodayScreen from './TodayScreen';
 

@@ -1,5 +1,5 @@
-import type { CalendarDate, EpochDay } from '@/types/calendar';
 import { mod } from '@/maths';
+import type { CalendarDate, EpochDay } from '@/types/calendar';
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
@@ -13,25 +13,9 @@ export function dayOfDate(year: number, month: number, day: number): EpochDay {
     return new Date(0).setUTCFullYear(year, month - 1, day) / MS_PER_DAY;
 }
 
-const DAYS_PER_400_YEARS = 146_097;
-const DAYS_PER_4_YEARS = 1461;
-const DAYS_PER_5_MONTHS = 153;
-// From 1 March of the year −400, which keeps every count below positive.
-const DAYS_BEFORE_1970 = 719_468 + DAYS_PER_400_YEARS;
-
-/**
- * Arithmetic rather than Date's getters, as every MoonState needs it. Years are counted from
- * March: the leap day then comes last, and month lengths repeat every five months.
- */
-export function dateOfDay(epochDay: EpochDay): CalendarDate {
-    const quarterDays = 4 * (epochDay + DAYS_BEFORE_1970) + 3;
-    const century = (quarterDays / DAYS_PER_400_YEARS) | 0;
-    const quarterDaysInCentury = (quarterDays % DAYS_PER_400_YEARS) | 3;
-    const year = 100 * century + ((quarterDaysInCentury / DAYS_PER_4_YEARS) | 0) - 400;
-    const fifthDaysInYear = 5 * ((quarterDaysInCentury % DAYS_PER_4_YEARS) >> 2) + 2;
-    const month = ((fifthDaysInYear / DAYS_PER_5_MONTHS) | 0) + 3;
-    const day = (((fifthDaysInYear % DAYS_PER_5_MONTHS) / 5) | 0) + 1;
-    return month > 12 ? { year: year + 1, month: month - 12, day } : { year, month, day };
+export function dateOfDay(day: EpochDay): CalendarDate {
+    const noon = noonOf(day);
+    return { year: noon.getUTCFullYear(), month: noon.getUTCMonth() + 1, day: noon.getUTCDate() };
 }
 
 export function isDayInRange(day: EpochDay): boolean {

@@ -1,7 +1,7 @@
+import { clamp, mod } from '@/maths';
 import type { ClockReading, Zone } from '@/types/calendar';
 import { FIRST_DAY, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE } from './days';
 import { instantsAtWall, type LocalFields, wallMsAt, wallMsOfFields } from './localTime';
-import { clamp, mod } from '@/maths';
 
 export type MomentProblem =
     'incompleteDate' | 'incompleteTime' | 'past' | 'tooEarly' | 'tooLate' | 'clockTooLate';

@@ -1,6 +1,6 @@
+import { clamp } from '@/maths';
 import type { CalendarMonth, CalendarView, EpochDay } from '@/types/calendar';
 import { dateOfDay, dayOfDate, FIRST_DAY, isDayInRange, LAST_DAY, weekdayOf } from './days';
-import { clamp } from '@/maths';
 
 /** The month's weeks from Monday, with null where a place belongs to another month. */
 export function weeksOf({ year, month }: CalendarMonth): (EpochDay | null)[][] {
@@ -35,4 +35,12 @@ export function canStepMonth({ year, month }: CalendarMonth, step: number): bool
 
 export function stepMonth({ year, month }: CalendarMonth, step: number): CalendarView {
     return viewOfMonth(dayOfDate(year, month + step, 1));
+}
+
+export function stepDay({ year, month, selectedDay }: CalendarView, step: number): CalendarView {
+    return viewOfDay(dayOfDate(year, month, (selectedDay ?? 1) + step));
+}
+
+export function isSameMonth(one: CalendarMonth, other: CalendarMonth): boolean {
+    return one.year === other.year && one.month === other.month;
 }

@@ -1,6 +1,6 @@
+import { PHASE_NAMES } from '@/almanac/phaseNames';
 import type { PhaseName } from '@/types/moon';
 import type { QuizRound, QuizSession } from '@/types/quiz';
-import { PHASE_NAMES } from '@/almanac/phaseNames';
 
 /** Gives a number from 0 up to, but not including, 1. */
 type Random = () => number;

@@ -8,7 +8,7 @@ import {
     saveScoreIfBest,
     useSettings,
 } from './settings';
-import { useToast } from './snackbar';
+import { useSnackbar } from './snackbar';
 
 const STORED = { latitudeDeg: 51, quizBest: 8, schemaVersion: 1 };
 const inMemory = () => useSettings.getState().settings;
@@ -16,7 +16,7 @@ const inMemory = () => useSettings.getState().settings;
 beforeEach(() => {
     jest.useFakeTimers();
     useSettings.setState(useSettings.getInitialState());
-    useToast.setState({ message: null });
+    useSnackbar.setState({ message: null });
     disk.put(JSON.stringify(STORED));
 });
 
@@ -45,7 +45,7 @@ test('a failed save shows the toast, stays in memory, and goes out with the next
     await loadSettings();
     disk.failWrites = true;
     await saveLatitude(-34);
-    expect(useToast.getState().message).toBe("Couldn't save setting");
+    expect(useSnackbar.getState().message).toBe("Couldn't save setting");
     expect([inMemory().latitudeDeg, disk.record.latitudeDeg]).toEqual([-34, 51]);
     disk.failWrites = false;
     await resetBestScore();
@@ -118,7 +118,7 @@ test('through changes, damage and failures in any order, nothing that the user s
         };
 
         for (const step of steps) {
-            useToast.setState({ message: null });
+            useSnackbar.setState({ message: null });
             if (step.fault) disk[step.fault] = step.isOn;
             else if (step.remove || step.damage) {
                 if (step.remove) disk.remove();
@@ -143,7 +143,7 @@ test('through changes, damage and failures in any order, nothing that the user s
                 }
 
                 // A change is either in the file or has been reported.
-                if (!step.reload && !useToast.getState().message) {
+                if (!step.reload && !useSnackbar.getState().message) {
                     expect(disk.record).toEqual(expected());
                 }
             }

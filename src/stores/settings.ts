@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS } from '@/services/settingsRecord';
 import { settingsStore } from '@/services/settingsStore';
 import type { Hemisphere } from '@/types/moon';
 import type { Settings } from '@/types/settings';
-import { showToast } from './snackbar';
+import { showSnackbar } from './snackbar';
 
 /** Applying a run of these twice must give the same as applying it once. */
 type Change = (settings: Settings) => Settings;
@@ -65,7 +65,7 @@ async function saveChanges(): Promise<void> {
         await settingsStore.save(settings);
         useSettings.setState(({ unsaved }) => ({ unsaved: unsaved.slice(saving.length) }));
     } catch {
-        showToast("Couldn't save setting");
+        showSnackbar("Couldn't save setting");
     }
 }
 

@@ -1,13 +1,13 @@
 import { create } from 'zustand';
 
-const TOAST_MS = 5000;
+const SHOWN_MS = 5000;
 
-export const useToast = create<{ message: string | null }>(() => ({ message: null }));
+export const useSnackbar = create<{ message: string | null }>(() => ({ message: null }));
 
 let hideTimer: ReturnType<typeof setTimeout> | undefined;
 
-export function showToast(message: string): void {
-    useToast.setState({ message });
+export function showSnackbar(message: string): void {
+    useSnackbar.setState({ message });
     clearTimeout(hideTimer);
-    hideTimer = setTimeout(() => useToast.setState({ message: null }), TOAST_MS);
+    hideTimer = setTimeout(() => useSnackbar.setState({ message: null }), SHOWN_MS);
 }

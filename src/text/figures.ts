@@ -7,12 +7,6 @@ export function ageText(ageDays: number): string {
     return `Age ${ageDays.toFixed(1)} days`;
 }
 
-/** "51° N", "34° S" or "0°" */
-export function latitudeText(latitudeDeg: number): string {
-    const side = latitudeDeg > 0 ? ' N' : latitudeDeg < 0 ? ' S' : '';
-    return `${Math.abs(latitudeDeg)}°${side}`;
-}
-
 /** Has the words of the strip in their visible order, so that voice control can pick a day. */
 export function spokenTideText({ day, coefficient, band }: TideDay): string {
     return `Coefficient ${coefficient}, ${dayText(day, { weekday: 'short', month: 'long' })}, ${band}`;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import Tappable from './Tappable';
 import { layout, typography } from '@/tokens';
-import { styles } from './PillButton.styles';
+import { styles } from './Button.styles';
+import Tappable from './Tappable';
 
 interface PillButtonProps {
     text: string;
@@ -17,7 +17,7 @@ export default function PillButton({
     quiet = false,
 }: PillButtonProps): ReactElement {
     return (
-        <Tappable onPress={onPress} style={[styles.button, !quiet && styles.accent]}>
+        <Tappable onPress={onPress} style={[styles.pill, !quiet && styles.accent]}>
             <Text style={[typography.strong, layout.centredText, !quiet && styles.onAccent]}>
                 {text}
             </Text>

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Icon, { type IconName } from '@/components/Icon/Icon';
-import Tappable from './Tappable';
 import { colors } from '@/tokens';
-import { styles } from './RoundButton.styles';
+import { styles } from './Button.styles';
+import Tappable from './Tappable';
 
 interface RoundButtonProps {
     icon: IconName;
@@ -26,7 +26,7 @@ export default function RoundButton({
             aria-label={label}
             disabled={disabled}
             onPress={onPress}
-            style={[styles.button, isGrey && styles.grey, disabled && styles.disabled]}
+            style={[styles.round, isGrey && styles.grey, disabled && styles.disabled]}
         >
             <Icon name={icon} color={isGrey ? colors.text : colors.onAccent} />
         </Tappable>

@@ -2,14 +2,8 @@ import { type ReactElement, useRef } from 'react';
 import { type ScrollView, Text, View } from 'react-native';
 import { dayFiguresFor } from '@/almanac/dayFigures';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
-import DayEvent from './DayEvent';
-import DayPager from './DayPager';
-import Deferred from './Deferred';
-import FoldOut from './FoldOut';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
-import NextPeak from './NextPeak';
 import Sheet from '@/components/Sheet/Sheet';
-import TideStrip from './TideStrip';
 import TideSummary from '@/components/TideSummary/TideSummary';
 import { moveFocusTo } from '@/services/focus';
 import { spokenDayText } from '@/text/dates';
@@ -17,7 +11,13 @@ import { spokenDaySummary } from '@/text/figures';
 import { layout, typography } from '@/tokens';
 import type { EpochDay, Zone } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
+import DayEvent from './DayEvent';
+import DayPager from './DayPager';
+import Deferred from './Deferred';
 import { EXPLANATION } from './explanation';
+import FoldOut from './FoldOut';
+import NextPeak from './NextPeak';
+import TideStrip from './TideStrip';
 
 interface DayCardProps {
     day: EpochDay;

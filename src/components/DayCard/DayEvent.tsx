@@ -4,7 +4,7 @@ import EventRow from '@/components/EventList/EventRow';
 import { localTimeText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { DayFigures, Zone } from '@/types/calendar';
-import { styles } from './DayEvent.styles';
+import { styles } from './DayCard.styles';
 
 interface DayEventProps {
     figures: DayFigures;
@@ -16,7 +16,7 @@ export default function DayEvent({
     zone,
 }: DayEventProps): ReactElement {
     return (
-        <View accessible testID="day-card-event" style={[layout.card, styles.card]}>
+        <View accessible testID="day-card-event" style={[layout.card, styles.event]}>
             <Text style={typography.note}>{eventNamesDay ? 'Exact moment' : 'Next phase'}</Text>
             <EventRow event={event} />
             <Text style={[typography.note, styles.localTime]}>

@@ -6,7 +6,7 @@ import { moveFocusTo } from '@/services/focus';
 import { dayText, spokenDayText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
-import { styles } from './DayPager.styles';
+import { styles } from './DayCard.styles';
 
 interface DayPagerProps {
     day: EpochDay;
@@ -34,7 +34,7 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
     }, [hasPrevious, hasNext, titleRef]);
 
     return (
-        <View style={styles.row}>
+        <View style={styles.pager}>
             <View style={styles.pill}>
                 <RoundButton
                     icon="chevron-back"
@@ -49,7 +49,7 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
                     aria-level={2}
                     aria-label={`${spokenDayText(day)}. ${MOMENT}`}
                     tabIndex={-1}
-                    style={styles.title}
+                    style={styles.pagerTitle}
                 >
                     <Text
                         testID="day-card-date"

@@ -1,11 +1,12 @@
-import { memo, type ReactElement, type RefObject, useRef, useState } from 'react';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollView, Text, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import Icon from '@/components/Icon/Icon';
 import Tappable from '@/components/Button/Tappable';
-import { useIsMotionReduced, useTiming } from '@/hooks/useIsMotionReduced';
+import Icon from '@/components/Icon/Icon';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useTiming } from '@/hooks/useTiming';
 import { colors, layout, typography } from '@/tokens';
-import { styles } from './FoldOut.styles';
+import { styles } from './DayCard.styles';
 
 interface FoldOutProps {
     title: string;
@@ -14,7 +15,7 @@ interface FoldOutProps {
     scrollRef: RefObject<ScrollView | null>;
 }
 
-export default memo(function FoldOut({ title, paragraphs, scrollRef }: FoldOutProps): ReactElement {
+export default function FoldOut({ title, paragraphs, scrollRef }: FoldOutProps): ReactElement {
     const timing = useTiming();
     const animated = !useIsMotionReduced();
     const hasJustOpened = useRef(false);
@@ -37,8 +38,8 @@ export default memo(function FoldOut({ title, paragraphs, scrollRef }: FoldOutPr
     }
 
     return (
-        <View style={styles.card} onLayout={scrollIntoView}>
-            <Tappable aria-expanded={isOpen} onPress={toggle} style={styles.title}>
+        <View style={styles.foldOut} onLayout={scrollIntoView}>
+            <Tappable aria-expanded={isOpen} onPress={toggle} style={styles.foldOutTitle}>
                 <Text style={[typography.body, layout.shrink]}>{title}</Text>
                 <Animated.View style={turning}>
                     <Icon
@@ -59,4 +60,4 @@ export default memo(function FoldOut({ title, paragraphs, scrollRef }: FoldOutPr
             )}
         </View>
     );
-});
+}

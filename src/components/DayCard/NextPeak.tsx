@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import Icon from '@/components/Icon/Icon';
 import Tappable from '@/components/Button/Tappable';
+import Icon from '@/components/Icon/Icon';
 import { nearbyDayText } from '@/text/dates';
 import { colors, layout, typography } from '@/tokens';
 import type { EpochDay, TideDay } from '@/types/calendar';
-import { styles } from './NextPeak.styles';
+import { styles } from './DayCard.styles';
 
 interface NextPeakProps {
     peak: TideDay;
@@ -19,7 +19,7 @@ export default function NextPeak({ peak, chosenDay, onChoose }: NextPeakProps): 
             testID="day-card-peak"
             disabled={!peak.inRange}
             onPress={() => onChoose(peak.day)}
-            style={styles.row}
+            style={styles.peak}
         >
             <Text
                 style={[typography.strong, layout.shrink]}

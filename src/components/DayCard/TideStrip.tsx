@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import TideStripDay from './TideStripDay';
 import { useIsCrowded } from '@/hooks/useIsCrowded';
 import type { EpochDay, TideDay } from '@/types/calendar';
-import { styles } from './TideStrip.styles';
+import { styles } from './DayCard.styles';
+import TideStripDay from './TideStripDay';
 
 interface TideStripProps {
     week: TideDay[];
@@ -11,19 +11,19 @@ interface TideStripProps {
     onChoose: (day: EpochDay) => void;
 }
 
-/** Any taller, and the seven days have not fitted on one row. */
-const MAX_ROW_HEIGHT = 180;
+/** For seven days on one row. */
+const NEEDED_WIDTH = 220;
 
 export default function TideStrip({ week, chosenDay, onChoose }: TideStripProps): ReactElement {
-    const [isCrowded, onLayout] = useIsCrowded(MAX_ROW_HEIGHT);
+    const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     return (
         <View
             role="group"
             aria-label="Seven days of tides"
             testID="tide-strip"
             style={styles.strip}
-            onLayout={onLayout}
         >
+            {gauge}
             {week.map((tide) => (
                 <TideStripDay
                     key={tide.day}

@@ -1,13 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { dateOfDay, weekdayOf } from '@/calendar/days';
 import { shareOfScale } from '@/almanac/tide';
+import { dateOfDay, weekdayOf } from '@/calendar/days';
 import Tappable from '@/components/Button/Tappable';
 import { columnWeekdayName } from '@/text/dateNames';
 import { spokenTideText } from '@/text/figures';
 import { typography } from '@/tokens';
 import type { EpochDay, TideDay } from '@/types/calendar';
-import { styles } from './TideStripDay.styles';
+import { styles } from './DayCard.styles';
 
 interface TideStripDayProps extends TideDay {
     isChosen: boolean;
@@ -19,7 +19,7 @@ interface TideStripDayProps extends TideDay {
 const SHORTEST_BAR = 4;
 const TALLEST_BAR = 44;
 
-export default memo(function TideStripDay({
+export default function TideStripDay({
     isChosen,
     isWide,
     onChoose,
@@ -51,4 +51,4 @@ export default memo(function TideStripDay({
             </Text>
         </Tappable>
     );
-});
+}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { nextPhaseEvents } from '@/almanac';
-import EventRow from './EventRow';
 import { layout, typography } from '@/tokens';
+import EventRow from './EventRow';
 
 interface EventListProps {
     after: Date;

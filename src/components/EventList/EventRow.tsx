@@ -4,7 +4,7 @@ import { nameOfEvent } from '@/almanac/phaseNames';
 import { utcText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { PhaseEvent } from '@/types/moon';
-import { styles } from './EventRow.styles';
+import { styles } from './EventList.styles';
 
 interface EventRowProps {
     event: PhaseEvent;

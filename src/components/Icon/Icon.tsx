@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { sizes } from '@/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,6 @@ interface IconProps {
 }
 
 /** Hidden from screen readers, which would otherwise read its glyph. */
-export default memo(function Icon({ name, color, size = sizes.icon }: IconProps): ReactElement {
+export default function Icon({ name, color, size = sizes.icon }: IconProps): ReactElement {
     return <Ionicons name={name} color={color} size={size} aria-hidden />;
-});
+}

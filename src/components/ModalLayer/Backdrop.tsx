@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { recordTap } from '@/stores/lastTap';
-import { styles } from './Backdrop.styles';
+import { styles } from './ModalLayer.styles';
 
 interface BackdropProps {
     onPress: () => void;
@@ -18,10 +17,7 @@ export default function Backdrop({ onPress }: BackdropProps): ReactElement {
             accessible={false}
             tabIndex={NO_TAB_INDEX}
             testID="backdrop"
-            onPress={(tap) => {
-                recordTap(tap);
-                onPress();
-            }}
+            onPress={onPress}
             style={styles.backdrop}
         />
     );

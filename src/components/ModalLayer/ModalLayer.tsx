@@ -1,14 +1,7 @@
-import {
-    type ReactElement,
-    type ReactNode,
-    useEffect,
-    useEffectEvent,
-    useLayoutEffect,
-} from 'react';
-import { Modal, Platform, type ViewProps } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Modal, Platform, type ViewProps, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import TapShield from '@/components/TapShield/TapShield';
-import { shieldLastTap } from '@/stores/lastTap';
+import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import { layout } from '@/tokens';
 
 interface ModalLayerProps {
@@ -19,24 +12,28 @@ interface ModalLayerProps {
     onRequestClose: () => void;
     onShow?: () => void;
     onHidden?: () => void;
+    /** Where the buttons that close it are, if a tap anywhere else may follow at once. */
+    closingArea?: ViewStyle;
     children: ReactNode;
 }
 
-/** A named, transparent dialog over the whole window. */
+/**
+ * A named, transparent dialog over the whole window. A double tap that opens or closes it acts
+ * once, provided that its parent fills the screen.
+ */
 export default function ModalLayer({
     visible,
     label,
     onRequestClose,
     onShow,
     onHidden,
+    closingArea,
     children,
 }: ModalLayerProps): ReactElement {
-    useLayoutEffect(() => {
-        if (visible) {
-            shieldLastTap();
-            return shieldLastTap;
-        }
-    }, [visible]);
+    const [hasOpened, setHasOpened] = useState(false);
+    if (visible && !hasOpened) {
+        setHasOpened(true);
+    }
 
     // Android's Modal has no onDismiss.
     const reportHidden = useEffectEvent(() => onHidden?.());
@@ -56,21 +53,24 @@ export default function ModalLayer({
     });
 
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            visible={visible}
-            aria-label={Platform.select({ web: label })}
-            onRequestClose={onRequestClose}
-            onShow={onShow}
-            onDismiss={onHidden}
-        >
-            {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
-            <GestureHandlerRootView style={layout.root} {...nativeDialog}>
-                {children}
-                <TapShield />
-            </GestureHandlerRootView>
-        </Modal>
+        <>
+            <Modal
+                transparent
+                statusBarTranslucent
+                navigationBarTranslucent
+                visible={visible}
+                aria-label={Platform.select({ web: label })}
+                onRequestClose={onRequestClose}
+                onShow={onShow}
+                onDismiss={onHidden}
+            >
+                {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
+                <GestureHandlerRootView style={layout.root} {...nativeDialog}>
+                    {children}
+                    <DoubleTapGuard />
+                </GestureHandlerRootView>
+            </Modal>
+            {hasOpened && !visible && <DoubleTapGuard style={closingArea} />}
+        </>
     );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { colors, spacing } from '@/tokens';
+import { colors, radii, sizes, spacing } from '@/tokens';
 
 export const styles = StyleSheet.create({
     group: { gap: spacing.tight },
@@ -7,4 +7,12 @@ export const styles = StyleSheet.create({
     field: { flexGrow: 1, flexShrink: 1, gap: spacing.tight },
     message: { fontWeight: 'bold', color: colors.text },
     problem: { color: colors.wrong },
+
+    compactPicker: { minHeight: sizes.target, alignSelf: 'flex-start' },
+    dialogButton: {
+        justifyContent: 'center',
+        paddingHorizontal: spacing.gap,
+        borderRadius: radii.field,
+        backgroundColor: colors.card,
+    },
 });

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { Text, View } from 'react-native';
 import type { LocalFields } from '@/calendar/localTime';
-import MomentPicker from './MomentPicker';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FutureMoment } from '@/hooks/useFutureMoment';
 import { MOMENT_PROBLEM_TEXT, skippedTimeText } from '@/text/momentProblems';
 import { typography } from '@/tokens';
 import type { ClockReading } from '@/types/calendar';
 import { styles } from './MomentFields.styles';
+import MomentPicker from './MomentPicker';
 
 interface MomentFieldsProps extends Omit<FutureMoment, 'instant'> {
     reading: ClockReading;

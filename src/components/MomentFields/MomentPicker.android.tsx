@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Text } from 'react-native';
 import Tappable from '@/components/Button/Tappable';
 import { typography } from '@/tokens';
-import { styles } from './MomentPicker.styles';
+import { styles } from './MomentFields.styles';
 import type { MomentPickerProps } from './MomentPicker.types';
 import { pickerOptions } from './pickerOptions';
 
@@ -19,7 +19,7 @@ export default function MomentPicker(props: MomentPickerProps): ReactElement {
             onPress={() =>
                 DateTimePickerAndroid.open({ ...pickerOptions(props), firstDayOfWeek: MONDAY })
             }
-            style={styles.field}
+            style={styles.dialogButton}
         >
             <Text style={typography.body}>{text}</Text>
         </Tappable>

@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { colors } from '@/tokens';
-import { styles } from './MomentPicker.styles';
+import { styles } from './MomentFields.styles';
 import type { MomentPickerProps } from './MomentPicker.types';
 import { pickerOptions } from './pickerOptions';
 

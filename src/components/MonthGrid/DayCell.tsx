@@ -1,14 +1,14 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { type ReactElement, type Ref } from 'react';
 import { Text, type View } from 'react-native';
 import { moonStateAt } from '@/almanac';
 import { dateOfDay, isoDateOf, noonOf } from '@/calendar/days';
-import MoonDisc from '@/components/MoonDisc/MoonDisc';
 import Tappable from '@/components/Button/Tappable';
+import MoonDisc from '@/components/MoonDisc/MoonDisc';
 import { spokenDayText } from '@/text/dates';
 import { typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
-import { styles } from './DayCell.styles';
+import { styles } from './MonthGrid.styles';
 
 export interface DayCellProps {
     day: EpochDay;
@@ -20,7 +20,7 @@ export interface DayCellProps {
     ref?: Ref<View>;
 }
 
-export default memo(function DayCell({
+export default function DayCell({
     day,
     hemisphere,
     discSize,
@@ -59,4 +59,4 @@ export default memo(function DayCell({
             <MoonDisc phaseAngleDeg={moon.phaseAngleDeg} hemisphere={hemisphere} size={discSize} />
         </Tappable>
     );
-});
+}

@@ -1,12 +1,12 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { clamp } from '@/maths';
 import { selectedDayOf, weeksOf } from '@/calendar/months';
-import WeekdayRow from './WeekdayRow';
-import WeekRow, { type WeekRowProps } from './WeekRow';
+import { clamp } from '@/maths';
 import { sizes } from '@/tokens';
 import type { CalendarView } from '@/types/calendar';
 import { styles } from './MonthGrid.styles';
+import WeekdayRow from './WeekdayRow';
+import WeekRow, { type WeekRowProps } from './WeekRow';
 
 interface MonthGridProps extends Omit<WeekRowProps, 'week' | 'selectedDay' | 'discSize'> {
     view: CalendarView;
@@ -15,7 +15,7 @@ interface MonthGridProps extends Omit<WeekRowProps, 'week' | 'selectedDay' | 'di
 export default function MonthGrid({ view, ...rows }: MonthGridProps): ReactElement {
     const { width } = useWindowDimensions();
     const { year, month } = view;
-    const weeks = useMemo(() => weeksOf({ year, month }), [year, month]);
+    const weeks = weeksOf({ year, month });
     const selectedDay = selectedDayOf(view);
     const discSize = Math.round(clamp(width / 12, 22, 48));
     // On a narrow phone the grid takes some of the margin, to keep each cell a thumb wide.

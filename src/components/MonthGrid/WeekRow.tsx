@@ -1,9 +1,8 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { type ReactElement, type Ref } from 'react';
 import { View } from 'react-native';
-import DayCell, { type DayCellProps } from './DayCell';
-import { styles as cellStyles } from './DayCell.styles';
 import type { EpochDay } from '@/types/calendar';
-import { styles } from './WeekRow.styles';
+import DayCell, { type DayCellProps } from './DayCell';
+import { styles } from './MonthGrid.styles';
 
 export interface WeekRowProps extends Pick<DayCellProps, 'hemisphere' | 'discSize' | 'onOpen'> {
     week: (EpochDay | null)[];
@@ -13,7 +12,7 @@ export interface WeekRowProps extends Pick<DayCellProps, 'hemisphere' | 'discSiz
     selectedCellRef: Ref<View>;
 }
 
-export default memo(function WeekRow({
+export default function WeekRow({
     week,
     today,
     selectedDay,
@@ -24,7 +23,7 @@ export default memo(function WeekRow({
         <View style={styles.week}>
             {week.map((day, column) =>
                 day === null ? (
-                    <View key={column} style={cellStyles.place} />
+                    <View key={column} style={styles.place} />
                 ) : (
                     <DayCell
                         key={column}
@@ -38,4 +37,4 @@ export default memo(function WeekRow({
             )}
         </View>
     );
-});
+}

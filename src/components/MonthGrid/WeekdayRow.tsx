@@ -1,23 +1,24 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useIsCrowded } from '@/hooks/useIsCrowded';
 import { columnWeekdayName, weekdayName, WEEKDAYS } from '@/text/dateNames';
 import { typography } from '@/tokens';
-import { styles } from './WeekdayRow.styles';
+import { styles } from './MonthGrid.styles';
 
-/** Any taller, and the names have wrapped or grown too large for their columns. */
-const MAX_ROW_HEIGHT = 26;
+/** Seven short names, with a gap after each. */
+const NEEDED_WIDTH = 230;
 
 /** Hidden from screen readers, since each cell speaks its own weekday. */
-export default memo(function WeekdayRow(): ReactElement {
-    const [isCrowded, onLayout] = useIsCrowded(MAX_ROW_HEIGHT);
+export default function WeekdayRow(): ReactElement {
+    const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     return (
-        <View aria-hidden testID="weekdays" style={styles.row} onLayout={onLayout}>
+        <View aria-hidden testID="weekdays" style={styles.weekdays}>
+            {gauge}
             {WEEKDAYS.map((weekday) => (
-                <Text key={weekday} style={[typography.note, styles.name]}>
+                <Text key={weekday} style={[typography.note, styles.weekday]}>
                     {isCrowded ? weekdayName(weekday, 'narrow') : columnWeekdayName(weekday)}
                 </Text>
             ))}
         </View>
     );
-});
+}

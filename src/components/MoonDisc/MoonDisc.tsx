@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { discShapeOf } from '@/almanac/discShape';
 import { colors } from '@/tokens';
@@ -12,32 +12,13 @@ export interface MoonDiscProps {
 
 const RIM_WIDTH = 1;
 
-// Neither of these changes with the phase, and a month of discs is most of the cost of paging.
-const DarkCircle = memo(function DarkCircle({ r }: { r: number }): ReactElement {
-    return <Circle cx={r} cy={r} r={r} fill={colors.moonDark} />;
-});
-
-/** Keeps a new moon visible. Being the lit colour, it takes nothing from a crescent. */
-const Rim = memo(function Rim({ r }: { r: number }): ReactElement {
-    return (
-        <Circle
-            cx={r}
-            cy={r}
-            r={r - RIM_WIDTH / 2}
-            fill="none"
-            stroke={colors.moonRim}
-            strokeWidth={RIM_WIDTH}
-        />
-    );
-});
-
 export default function MoonDisc({ phaseAngleDeg, hemisphere, size }: MoonDiscProps): ReactElement {
     const { litSide, terminatorWidth, gibbous } = discShapeOf(phaseAngleDeg, hemisphere);
     const r = size / 2;
     const sweep = litSide === 'right' ? 1 : 0;
     return (
         <Svg aria-hidden width={size} height={size}>
-            <DarkCircle r={r} />
+            <Circle cx={r} cy={r} r={r} fill={colors.moonDark} />
             <Path d={`M${r} 0A${r} ${r} 0 0 ${sweep} ${r} ${size}Z`} fill={colors.moonLit} />
             {/* A whole ellipse covers the half's straight edge, so no seam can show. */}
             <Ellipse
@@ -47,7 +28,15 @@ export default function MoonDisc({ phaseAngleDeg, hemisphere, size }: MoonDiscPr
                 ry={r}
                 fill={gibbous ? colors.moonLit : colors.moonDark}
             />
-            <Rim r={r} />
+            {/* Keeps a new moon visible. Being the lit colour, it takes nothing from a crescent. */}
+            <Circle
+                cx={r}
+                cy={r}
+                r={r - RIM_WIDTH / 2}
+                fill="none"
+                stroke={colors.moonRim}
+                strokeWidth={RIM_WIDTH}
+            />
         </Svg>
     );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import MoonDisc, { type MoonDiscProps } from './MoonDisc';
 import { spokenDiscText } from '@/text/figures';
+import MoonDisc, { type MoonDiscProps } from './MoonDisc';
 
 /** A disc that a screen reader describes. */
 export default function SpokenDisc(props: MoonDiscProps): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
-import { clamp } from '@/maths';
 import SpokenDisc from '@/components/MoonDisc/SpokenDisc';
+import { clamp } from '@/maths';
 import { layout, typography } from '@/tokens';
 import type { Hemisphere, MoonState } from '@/types/moon';
 import { styles } from './MoonSummary.styles';

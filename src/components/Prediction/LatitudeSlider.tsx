@@ -3,10 +3,10 @@ import { type ReactElement, useRef } from 'react';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { LATITUDE_LIMIT_DEG } from '@/almanac/latitude';
 import { clamp } from '@/maths';
-import { latitudeText } from '@/text/figures';
+import { latitudeText } from '@/text/latitude';
 import { colors } from '@/tokens';
-import { styles } from './LatitudeSlider.styles';
 import type { LatitudeSliderProps } from './LatitudeSlider.types';
+import { styles } from './Prediction.styles';
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 

@@ -1,6 +1,6 @@
 import { type CSSProperties, type ReactElement, useEffect, useRef } from 'react';
 import { LATITUDE_LIMIT_DEG } from '@/almanac/latitude';
-import { latitudeText } from '@/text/figures';
+import { latitudeText } from '@/text/latitude';
 import { colors, sizes } from '@/tokens';
 import type { LatitudeSliderProps } from './LatitudeSlider.types';
 

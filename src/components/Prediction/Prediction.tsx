@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import LatitudeField from './LatitudeField';
-import PredictionCard from './PredictionCard';
+import { Text, View } from 'react-native';
 import { saveLatitude, useSettings } from '@/stores/settings';
+import { latitudeText } from '@/text/latitude';
+import { layout, typography } from '@/tokens';
+import LatitudeSlider from './LatitudeSlider';
+import PredictionCard from './PredictionCard';
 
-interface LatitudePredictionProps {
+interface PredictionProps {
     instant: Date;
 }
 
 /** The slider and the card that follows it. A drag renders these two and nothing else. */
-export default function LatitudePrediction({ instant }: LatitudePredictionProps): ReactElement {
+export default function Prediction({ instant }: PredictionProps): ReactElement {
     const saved = useSettings(({ settings }) => settings.latitudeDeg);
     const [draft, setDraft] = useState<number | null>(null);
 
@@ -22,7 +25,13 @@ export default function LatitudePrediction({ instant }: LatitudePredictionProps)
 
     return (
         <>
-            <LatitudeField value={saved} draft={draft} onDrag={setDraft} onCommit={commit} />
+            <View>
+                <View accessible style={layout.spread}>
+                    <Text style={typography.note}>Latitude</Text>
+                    <Text style={typography.strong}>{latitudeText(draft ?? saved)}</Text>
+                </View>
+                <LatitudeSlider value={saved} draft={draft} onDrag={setDraft} onCommit={commit} />
+            </View>
             <PredictionCard instant={instant} latitudeDeg={draft ?? saved} />
         </>
     );

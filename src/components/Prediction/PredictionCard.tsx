@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { moonStateAt } from '@/almanac';
-import { hemisphereAt, latitudeContextAt } from '@/almanac/latitude';
+import { hemisphereAt } from '@/almanac/latitude';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import TideSummary from '@/components/TideSummary/TideSummary';
 import { utcText } from '@/text/dates';
 import { ageText } from '@/text/figures';
+import { latitudeContextAt } from '@/text/latitude';
 import { layout, typography } from '@/tokens';
 
 interface PredictionCardProps {

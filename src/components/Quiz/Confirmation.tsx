@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ScrollView, Text, View } from 'react-native';
+import PillButton from '@/components/Button/PillButton';
 import Backdrop from '@/components/ModalLayer/Backdrop';
 import ModalLayer from '@/components/ModalLayer/ModalLayer';
-import PillButton from '@/components/Button/PillButton';
 import { typography } from '@/tokens';
-import { styles } from './Confirmation.styles';
+import { styles } from './Quiz.styles';
 
 interface ConfirmationProps {
     visible: boolean;

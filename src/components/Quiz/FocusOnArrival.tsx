@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { moveFocusTo } from '@/services/focus';
-import { styles } from './FocusOnArrival.styles';
+import { styles } from './Quiz.styles';
 
 interface FocusOnArrivalProps {
     style?: StyleProp<ViewStyle>;
@@ -18,7 +18,7 @@ export default function FocusOnArrival({
     const ref = useRef<View>(null);
     useEffect(() => moveFocusTo(ref), []);
     return (
-        <View ref={ref} testID={testID} accessible tabIndex={-1} style={[styles.group, style]}>
+        <View ref={ref} testID={testID} accessible tabIndex={-1} style={[styles.focusable, style]}>
             {children}
         </View>
     );

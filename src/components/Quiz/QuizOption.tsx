@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import Icon from '@/components/Icon/Icon';
 import Tappable from '@/components/Button/Tappable';
+import Icon from '@/components/Icon/Icon';
 import { colors, layout, typography } from '@/tokens';
 import type { PhaseName } from '@/types/moon';
 import type { QuizRound } from '@/types/quiz';
-import { styles } from './QuizOption.styles';
+import { styles } from './Quiz.styles';
 
 interface QuizOptionProps {
     name: PhaseName;

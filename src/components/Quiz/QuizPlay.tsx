@@ -1,18 +1,18 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import PillButton from '@/components/Button/PillButton';
+import SpokenDisc from '@/components/MoonDisc/SpokenDisc';
+import Screen from '@/components/Screen/Screen';
 import { clamp } from '@/maths';
 import { ROUND_COUNT, standardAngleOf } from '@/quiz/rules';
-import Confirmation from './Confirmation';
-import FocusOnArrival from './FocusOnArrival';
-import PillButton from '@/components/Button/PillButton';
-import QuizOption from './QuizOption';
-import Screen from '@/components/Screen/Screen';
-import SpokenDisc from '@/components/MoonDisc/SpokenDisc';
 import { answerRound, endReveal, leaveQuiz, startQuiz } from '@/stores/quiz';
 import { layout, typography } from '@/tokens';
 import type { QuizSession } from '@/types/quiz';
-import { styles } from './QuizPlay.styles';
+import Confirmation from './Confirmation';
+import FocusOnArrival from './FocusOnArrival';
+import { styles } from './Quiz.styles';
+import QuizOption from './QuizOption';
 
 interface QuizPlayProps {
     session: QuizSession;
@@ -38,30 +38,36 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
     }, [session, isConfirming]);
 
     return (
-        <Screen
-            title="Quiz"
-            actions={<PillButton quiet text="New quiz" onPress={() => setConfirming(true)} />}
-        >
-            <FocusOnArrival key={round.index} testID="quiz-question" style={styles.question}>
-                <View style={[layout.spread, styles.progress]}>
-                    <Text style={typography.strong}>{`Round ${round.index}/${ROUND_COUNT}`}</Text>
-                    <Text style={typography.body}>{`Score: ${session.score}`}</Text>
+        <>
+            <Screen
+                title="Quiz"
+                actions={<PillButton quiet text="New quiz" onPress={() => setConfirming(true)} />}
+            >
+                <FocusOnArrival key={round.index} testID="quiz-question" style={styles.question}>
+                    <View style={[layout.spread, styles.progress]}>
+                        <Text
+                            style={typography.strong}
+                        >{`Round ${round.index}/${ROUND_COUNT}`}</Text>
+                        <Text style={typography.body}>{`Score: ${session.score}`}</Text>
+                    </View>
+                    <SpokenDisc
+                        phaseAngleDeg={standardAngleOf(round.target)}
+                        hemisphere="Northern"
+                        size={Math.round(
+                            clamp(height - top - bottom - HEIGHT_AROUND_DISC, 72, 240),
+                        )}
+                    />
+                    <Text style={[typography.note, layout.centredText]}>
+                        as seen from the Northern Hemisphere
+                    </Text>
+                </FocusOnArrival>
+                {/* Each round has buttons of its own, so a press cannot carry over into the next. */}
+                <View key={`options ${round.index}`} style={styles.options}>
+                    {round.options.map((name) => (
+                        <QuizOption key={name} name={name} round={round} onChoose={answerRound} />
+                    ))}
                 </View>
-                <SpokenDisc
-                    phaseAngleDeg={standardAngleOf(round.target)}
-                    hemisphere="Northern"
-                    size={Math.round(clamp(height - top - bottom - HEIGHT_AROUND_DISC, 72, 240))}
-                />
-                <Text style={[typography.note, layout.centredText]}>
-                    as seen from the Northern Hemisphere
-                </Text>
-            </FocusOnArrival>
-            {/* Each round has buttons of its own, so a press cannot carry over into the next. */}
-            <View key={`options ${round.index}`} style={styles.options}>
-                {round.options.map((name) => (
-                    <QuizOption key={name} name={name} round={round} onChoose={answerRound} />
-                ))}
-            </View>
+            </Screen>
             <Confirmation
                 visible={isConfirming}
                 question="Start a new quiz?"
@@ -72,6 +78,6 @@ export default function QuizPlay({ session }: QuizPlayProps): ReactElement {
                 ]}
                 onClose={() => setConfirming(false)}
             />
-        </Screen>
+        </>
     );
 }

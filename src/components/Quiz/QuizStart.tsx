@@ -1,30 +1,29 @@
 import { type ReactElement, useState } from 'react';
 import { Text } from 'react-native';
-import Confirmation from './Confirmation';
-import FocusOnArrival from './FocusOnArrival';
-import Notice from '@/components/Notice/Notice';
 import PillButton from '@/components/Button/PillButton';
 import Screen from '@/components/Screen/Screen';
 import { startQuiz } from '@/stores/quiz';
 import { resetBestScore, useSettings } from '@/stores/settings';
 import { bestScoreText } from '@/text/quiz';
 import { layout, typography } from '@/tokens';
+import Confirmation from './Confirmation';
+import FocusOnArrival from './FocusOnArrival';
 
 export default function QuizStart(): ReactElement {
     const best = useSettings(({ settings }) => settings.quizBest);
     const [isConfirming, setConfirming] = useState(false);
     return (
-        <Screen title="Quiz">
-            <FocusOnArrival>
-                <Notice>
+        <>
+            <Screen title="Quiz">
+                <FocusOnArrival style={[layout.card, layout.notice]}>
                     <Text style={[typography.body, layout.centredText]}>
                         Name the phase of ten moons.
                     </Text>
                     <Text style={typography.title}>{bestScoreText(best)}</Text>
-                </Notice>
-            </FocusOnArrival>
-            <PillButton text="Start" onPress={startQuiz} />
-            <PillButton quiet text="Reset best score" onPress={() => setConfirming(true)} />
+                </FocusOnArrival>
+                <PillButton text="Start" onPress={startQuiz} />
+                <PillButton quiet text="Reset best score" onPress={() => setConfirming(true)} />
+            </Screen>
             <Confirmation
                 visible={isConfirming}
                 question="Reset your best score?"
@@ -32,6 +31,6 @@ export default function QuizStart(): ReactElement {
                 answers={[{ text: 'Reset', onChoose: resetBestScore }]}
                 onClose={() => setConfirming(false)}
             />
-        </Screen>
+        </>
     );
 }

@@ -1,20 +1,19 @@
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/ModalLayer/Backdrop';
-import { useTiming } from '@/hooks/useIsMotionReduced';
+import { useTiming } from '@/hooks/useTiming';
 import { layout, sizes, spacing } from '@/tokens';
-import { styles } from './SheetPanel.styles';
+import { styles } from './Sheet.styles';
 import { type SheetGestureHandlers, useSheetGestures } from './useSheetGestures';
 
 export interface SheetPanelProps extends SheetGestureHandlers {
     isOpen: boolean;
     scrollRef: Ref<ScrollView>;
-    /** The height that the sheet takes at normal text size, if the window has room. */
-    preferredHeight: number;
+    height: number;
     onSlidOut: () => void;
     /** Stays in place while the children scroll. */
     header: ReactNode;
@@ -25,28 +24,21 @@ export interface SheetPanelProps extends SheetGestureHandlers {
 export default function SheetPanel({
     isOpen,
     scrollRef,
-    preferredHeight,
+    height,
     onSlidOut,
     header,
     children,
     testID,
-    ...handlers
+    onRequestClose,
+    onSwipe,
 }: SheetPanelProps): ReactElement {
-    const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
     const timing = useTiming();
     const [isAtTop, setAtTop] = useState(true);
 
-    // The height never depends on the content, and always leaves a strip of backdrop to tap.
-    const backdropHeight = insets.top + sizes.target;
-    const height = Math.min(
-        preferredHeight * window.fontScale + insets.bottom,
-        window.height - backdropHeight,
-    );
-
     // The slide and the finger each move a value of their own, so a drag cannot cancel a close.
     const presence = useSharedValue(0);
-    const { gestures, pull, sway } = useSheetGestures(isAtTop, handlers);
+    const { gestures, pull, sway } = useSheetGestures(isAtTop, { onRequestClose, onSwipe });
 
     useEffect(() => {
         if (isOpen) {
@@ -74,18 +66,24 @@ export default function SheetPanel({
             style={[
                 styles.window,
                 {
-                    paddingTop: backdropHeight,
+                    paddingTop: insets.top + sizes.target,
                     paddingLeft: insets.left,
                     paddingRight: insets.right,
                 },
             ]}
         >
             <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
-                <Backdrop onPress={handlers.onRequestClose} />
+                <Backdrop onPress={onRequestClose} />
             </Animated.View>
             <Animated.View
                 testID={testID}
-                style={[layout.column, styles.panel, { height }, sliding]}
+                style={[
+                    layout.column,
+                    styles.panel,
+                    { height },
+                    !isOpen && styles.closing,
+                    sliding,
+                ]}
             >
                 <GestureDetector gesture={gestures.header}>
                     <View collapsable={false} style={styles.header}>

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import {
     type ComposedGesture,
     Gesture,
@@ -7,8 +6,8 @@ import {
 } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTiming } from '@/hooks/useTiming';
 import { cancelPress } from '@/services/presses';
-import { useTiming } from '@/hooks/useIsMotionReduced';
 
 export interface SheetGestureHandlers {
     onRequestClose: () => void;
@@ -49,52 +48,50 @@ export function useSheetGestures(
     const pull = useSharedValue(0);
     const sway = useSharedValue(0);
 
-    const gestures = useMemo(() => {
-        const drag = (testId: string): PanGesture =>
-            Gesture.Pan()
-                .withTestId(testId)
-                .activeOffsetY(SLOP)
-                .failOffsetY(-SLOP)
-                .onUpdate(({ translationY }) => pull.set(Math.max(0, translationY)))
-                .onEnd(({ translationY, velocityY }, completed) => {
-                    scheduleOnRN(cancelPress);
-                    if (completed && isDecisive(translationY, velocityY, CLOSE_DISTANCE)) {
-                        scheduleOnRN(onRequestClose);
-                    } else {
-                        pull.set(withTiming(0, timing));
-                    }
-                });
+    const drag = (testId: string): PanGesture =>
+        Gesture.Pan()
+            .withTestId(testId)
+            .activeOffsetY(SLOP)
+            .failOffsetY(-SLOP)
+            .onUpdate(({ translationY }) => pull.set(Math.max(0, translationY)))
+            .onEnd(({ translationY, velocityY }, completed) => {
+                scheduleOnRN(cancelPress);
+                if (completed && isDecisive(translationY, velocityY, CLOSE_DISTANCE)) {
+                    scheduleOnRN(onRequestClose);
+                } else {
+                    pull.set(withTiming(0, timing));
+                }
+            });
 
-        const swipe = (testId: string): PanGesture =>
-            Gesture.Pan()
-                .withTestId(testId)
-                .activeOffsetX([-SLOP, SLOP])
-                .failOffsetY([-SLOP, SLOP])
-                .onUpdate(({ translationX }) => sway.set(translationX * SWAY_PER_POINT))
-                .onEnd(({ translationX, velocityX }, completed) => {
-                    scheduleOnRN(cancelPress);
-                    const side = Math.sign(translationX);
-                    if (
-                        completed &&
-                        isDecisive(side * translationX, side * velocityX, SWIPE_DISTANCE)
-                    ) {
-                        scheduleOnRN(onSwipe, -side);
-                    }
-                    sway.set(withTiming(0, timing));
-                });
+    const swipe = (testId: string): PanGesture =>
+        Gesture.Pan()
+            .withTestId(testId)
+            .activeOffsetX([-SLOP, SLOP])
+            .failOffsetY([-SLOP, SLOP])
+            .onUpdate(({ translationX }) => sway.set(translationX * SWAY_PER_POINT))
+            .onEnd(({ translationX, velocityX }, completed) => {
+                scheduleOnRN(cancelPress);
+                const side = Math.sign(translationX);
+                if (
+                    completed &&
+                    isDecisive(side * translationX, side * velocityX, SWIPE_DISTANCE)
+                ) {
+                    scheduleOnRN(onSwipe, -side);
+                }
+                sway.set(withTiming(0, timing));
+            });
 
-        // Scrolling waits for the other two to fail, so only one of the three ever moves.
-        // Android would otherwise end a scroll when the finger crosses into the header.
-        const scroll = Gesture.Native().withTestId('scroll').shouldCancelWhenOutside(false);
-        return {
-            header: Gesture.Race(drag('header-drag'), swipe('header-swipe')),
-            body: Gesture.Race(
-                drag('body-drag').enabled(isAtTop).blocksExternalGesture(scroll),
-                swipe('body-swipe').blocksExternalGesture(scroll),
-            ),
-            scroll,
-        };
-    }, [isAtTop, onRequestClose, onSwipe, pull, sway, timing]);
+    // Scrolling waits for the other two to fail, so only one of the three ever moves.
+    // Android would otherwise end a scroll when the finger crosses into the header.
+    const scroll = Gesture.Native().withTestId('scroll').shouldCancelWhenOutside(false);
+    const gestures = {
+        header: Gesture.Race(drag('header-drag'), swipe('header-swipe')),
+        body: Gesture.Race(
+            drag('body-drag').enabled(isAtTop).blocksExternalGesture(scroll),
+            swipe('body-swipe').blocksExternalGesture(scroll),
+        ),
+        scroll,
+    };
 
     return { gestures, pull, sway };
 }

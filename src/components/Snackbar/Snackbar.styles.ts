@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/tokens';
 
 export const styles = StyleSheet.create({
-    toast: {
+    snackbar: {
         position: 'absolute',
         alignSelf: 'center',
         maxWidth: '90%',

@@ -3,7 +3,7 @@ import { Text, View } from 'react-native';
 import { COEFFICIENT_MAX, COEFFICIENT_MIN, shareOfScale } from '@/almanac/tide';
 import { layout, typography } from '@/tokens';
 import type { TideBand } from '@/types/moon';
-import { styles } from './CoefficientBar.styles';
+import { styles } from './TideSummary.styles';
 
 interface CoefficientBarProps {
     coefficient: number;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import Chip from './Chip';
-import CoefficientBar from './CoefficientBar';
 import type { IconName } from '@/components/Icon/Icon';
 import { layout, typography } from '@/tokens';
 import type { MoonState, TideTrend } from '@/types/moon';
+import Chip from './Chip';
+import CoefficientBar from './CoefficientBar';
 import { styles } from './TideSummary.styles';
 
 interface TideSummaryProps {

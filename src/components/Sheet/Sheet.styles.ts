@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/tokens';
 
+export const HANDLE_HEIGHT = 20;
+
 export const styles = StyleSheet.create({
     window: { flex: 1, justifyContent: 'flex-end' },
     panel: {
@@ -10,12 +12,13 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: radii.pill,
         backgroundColor: colors.raised,
     },
+    closing: { pointerEvents: 'none' },
     header: { paddingHorizontal: spacing.edge, paddingBottom: spacing.gap },
     handle: {
         width: 40,
         height: 4,
         alignSelf: 'center',
-        marginVertical: 8,
+        marginVertical: (HANDLE_HEIGHT - 4) / 2,
         borderRadius: 2,
         backgroundColor: colors.secondaryText,
     },

@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-export const styles = StyleSheet.create({
-    card: { gap: 2 },
-    localTime: { textAlign: 'right' },
-});

@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { colors } from '@/tokens';
-
-export const styles = StyleSheet.create({
-    newBest: { color: colors.accentText },
-});
