@@ -73,6 +73,13 @@ test('a typed date is used on Enter, with no complaint along the way', async ({ 
     await expectMoment(app, '2031-07-07', '10:00', '2031-07-07 10:00');
 });
 
+test('a touch on the slider finishes a typed date', async ({ app }) => {
+    await launchAtPredict(app);
+    await app.field('Date').pressSequentially('0505');
+    await app.field('Latitude').tap();
+    await expectMoment(app, '2027-05-05', '10:00', '2027-05-05 10:00');
+});
+
 test('an arrow key changes the card at once', async ({ app }) => {
     await launchAtPredict(app);
     await app.field('Time').press('ArrowUp');

@@ -43,7 +43,7 @@ test('a time that the clocks skip resolves forward, in the fields too', async ()
     });
 });
 
-test('a line says that the clock skips a chosen time, until another is chosen', async () => {
+test('a line says that the clock skips a chosen time, which holds again on another day', async () => {
     await launchAtPredict('Europe/Paris');
     await app.pick('Date', new Date('2027-03-28T12:00+02:00'));
     await app.pickTime('02:30');
@@ -51,7 +51,8 @@ test('a line says that the clock skips a chosen time, until another is chosen', 
     expect(screen.getByRole('alert')).toHaveTextContent(
         'The clock skips 02:30 that day, so this is 03:30',
     );
-    await app.pickTime('04:00');
+    await app.pick('Date', new Date('2027-03-29T12:00+02:00'));
+    expect(utc()).toBe('2027-03-29 00:30 UTC');
     expect(screen.queryByRole('alert')).toBeNull();
 });
 

@@ -146,3 +146,11 @@ test("the disc gives up the height that the system's bars take", async () => {
     insets.mockImplementation(noInsets);
     Dimensions.set({ window: before });
 });
+
+test('a score is no new best when the file, unreadable at launch, turns out to hold more', async () => {
+    disk.failReads = true;
+    await startQuiz({ quizBest: 8 });
+    disk.failReads = false;
+    await app.playRounds([true, ...Array(9).fill(false)]);
+    expect([shows('1/10'), shows('New best!'), shows('Best: 8/10')]).toEqual([true, false, true]);
+});

@@ -24,7 +24,8 @@ export function useFutureMoment(reading: ClockReading): FutureMoment {
     const fields = check.instant ? localFieldsOf(check.instant, reading.zone) : entered;
 
     function change(part: keyof LocalFields, text: string): void {
-        const changed = { ...fields, [part]: text };
+        // Another date gets the time that was chosen, not the one that a skip made of it.
+        const changed = { ...(part === 'date' ? entered : fields), [part]: text };
         setEntry({ fields: changed, lastValid: checkMoment(changed, reading).instant ?? instant });
     }
 

@@ -47,6 +47,8 @@ export default function LatitudeSlider({
             onChange={({ nativeEvent, target }) =>
                 nativeEvent.type === 'input' && !isCancelled.current && onDrag(target.valueAsNumber)
             }
+            // A touch gives it no focus, which would leave a typed date unfinished.
+            onPointerDown={({ currentTarget }) => currentTarget.focus({ preventScroll: true })}
             onPointerCancel={() => {
                 isCancelled.current = true;
                 onDrag(null);

@@ -22,7 +22,10 @@ export default function QuizResult({ score, beatBest }: QuizResultProps): ReactE
             <FocusOnArrival style={[layout.card, layout.notice]}>
                 <Text style={typography.note}>Your score</Text>
                 <Text style={typography.figure}>{`${score}/${ROUND_COUNT}`}</Text>
-                {beatBest && <Text style={[typography.title, styles.newBest]}>New best!</Text>}
+                {/* Saving can find a higher score in a file that was unreadable until now. */}
+                {beatBest && best === score && (
+                    <Text style={[typography.title, styles.newBest]}>New best!</Text>
+                )}
                 <Text style={typography.body}>{bestScoreText(best)}</Text>
             </FocusOnArrival>
             <PillButton text="Play again" onPress={startQuiz} />
