@@ -6,7 +6,7 @@ const tests = ['**/*.test.*'];
 // Each may import only from those after it.
 const UPPER_LAYERS = ['app', 'components', 'hooks', 'stores', 'services', 'tokens.ts', 'text'];
 const PURE_LAYERS = ['quiz', 'almanac', 'calendar', 'types', 'maths.ts'];
-const layers = [...UPPER_LAYERS, ...PURE_LAYERS].map((name) => `./src/${name}`);
+const layers = [...UPPER_LAYERS, ...PURE_LAYERS];
 
 const LOCAL_TIME = [
     'MemberExpression[property.name=/^[gs]et(FullYear|Year|Month|Date|Day|Hours|Minutes|Seconds|Milliseconds|TimezoneOffset)$/]',
@@ -19,9 +19,12 @@ const LOCAL_TIME = [
 
 const CLOCK_AND_CHANCE = [
     'NewExpression[callee.name="Date"][arguments.length=0]',
+    'CallExpression[callee.name="Date"]',
     'MemberExpression[object.name="Date"][property.name="now"]',
     'MemberExpression[object.name="Math"][property.name="random"]',
 ].map((selector) => ({ selector, message: 'A pure rule takes this as an argument.' }));
+
+const DEVICE_GLOBALS = ['Intl', 'crypto', 'localStorage', 'performance', 'setTimeout', 'window'];
 
 module.exports = defineConfig([
     { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
@@ -42,9 +45,11 @@ module.exports = defineConfig([
             'import/no-restricted-paths': [
                 'error',
                 {
-                    zones: layers.slice(1).map((target, place) => ({
-                        target,
-                        from: layers.slice(0, place + 1),
+                    zones: layers.map((name, place) => ({
+                        target: `./src/${name}`,
+                        // Naming what is allowed also refuses a folder that is in no layer.
+                        from: './src',
+                        except: layers.slice(place),
                         message: 'Imports point down the layers: see docs/architecture.md.',
                     })),
                 },
@@ -75,6 +80,7 @@ module.exports = defineConfig([
                 },
             ],
             'no-restricted-syntax': ['error', ...LOCAL_TIME, ...CLOCK_AND_CHANCE],
+            'no-restricted-globals': ['error', ...DEVICE_GLOBALS],
         },
     },
 ]);

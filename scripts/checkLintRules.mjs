@@ -20,6 +20,8 @@ const PROBES = [
         [folder, "export { colors } from '@/tokens';", UPWARD],
         [folder, 'export const now = new Date();', SYNTAX],
         [folder, 'export const now = Date.now();', SYNTAX],
+        [folder, 'export const text = Date();', SYNTAX],
+        [folder, "export const text = localStorage.getItem('');", 'no-restricted-globals'],
         [folder, 'export const chance = Math.random();', SYNTAX],
     ]),
     ...['components', 'calendar'].flatMap((folder) => [
