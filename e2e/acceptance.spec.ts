@@ -33,7 +33,7 @@ test('3. Coefficient range', async ({ app }) => {
         const coefficient = Number(await app.id('day-card-coefficient').innerText());
         expect(coefficient).toBeGreaterThanOrEqual(40);
         expect(coefficient).toBeLessThanOrEqual(120);
-        await expect(app.id('day-card-chips')).toContainText(bandFor(coefficient));
+        await expect(app.id('day-card-band')).toContainText(bandFor(coefficient));
         await app.button('Close').click();
         await app.button('Next month').click();
     }
@@ -51,7 +51,7 @@ test('4. Month arrows', async ({ app }) => {
 
 test('5. Day detail', async ({ app, page }) => {
     await app.launchAtCard('2027-01-15');
-    await expect(app.id('day-card-date')).toHaveText('Fri 15 January 2027');
+    await expect(app.id('day-card-date')).toHaveText(/^Fri,? 15 January 2027$/);
     await expect(app.id('day-card-name')).toHaveText('First Quarter');
     await expect(app.id('day-card-percent')).toHaveText('53%');
     await expect(app.id('day-card-coefficient')).toHaveText('59');

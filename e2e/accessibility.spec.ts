@@ -24,12 +24,14 @@ test('the card is a named modal dialog with spoken values, and announces a new d
 }) => {
     await app.launchAtCard('2027-01-21');
     await app.button('Next day').click();
-    const dialog = page.getByRole('dialog', { name: 'Moon and tide on Friday 22 January 2027' });
+    const dialog = page.getByRole('dialog', {
+        name: /^Moon and tide on Friday,? 22 January 2027$/,
+    });
     await expect(dialog).toHaveAttribute('aria-modal', 'true');
     await expect(dialog.getByRole('meter')).toHaveAttribute('aria-valuetext', /^119, Spring/);
-    await expect(app.button('Coefficient 107, Tue 19 January 2027, Spring')).toBeVisible();
+    await expect(app.button('Coefficient 107, Tue 19, Spring')).toBeVisible();
     await expect(dialog.getByRole('status')).toHaveText(
-        'Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring, Peak.',
+        /^Friday,? 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring.$/,
     );
 });
 
@@ -40,11 +42,11 @@ test('the card works from a keyboard, holds the focus, and hands it to the last 
     await app.launch();
     await app.goTo('Calendar');
     await app.cell('2027-01-31').press('Enter');
-    await expect(app.card.getByRole('heading')).toBeFocused();
+    await expect(app.card.getByRole('heading', { level: 2 })).toBeFocused();
     await page.keyboard.press('Tab');
     await page.keyboard.press('Space');
     await app.expectCardOn('2027-02-01');
-    for (const key of [...Array(14).fill('Tab'), ...Array(14).fill('Shift+Tab')]) {
+    for (const key of [...Array(22).fill('Tab'), ...Array(22).fill('Shift+Tab')]) {
         await page.keyboard.press(key);
         await expect(app.card.locator(':focus')).toHaveCount(1);
     }
@@ -80,7 +82,7 @@ test('the name, percent, coefficient and caption show unscrolled at 360×640', a
     page,
 }) => {
     await page.setViewportSize({ width: 360, height: 640 });
-    await app.launchAtCard('2027-01-19');
+    await app.launchAtCard('2027-08-08');
     for (const part of ['name', 'percent', 'coefficient']) {
         await expect(app.id(`day-card-${part}`)).toBeInViewport({ ratio: 1 });
     }

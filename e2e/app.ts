@@ -82,7 +82,7 @@ export class App {
     async expectCardOn(date: string) {
         await expect(this.cell(date)).toHaveAttribute('aria-label', /selected$/);
         const [year, , day] = date.split('-').map(Number);
-        await expect(this.id('day-card-date')).toHaveText(new RegExp(` ${day} .+ ${year}$`));
+        await expect(this.id('day-card-date')).toHaveText(new RegExp(`\\b${day} .+ ${year}$`));
     }
 
     async expectCardClosed() {

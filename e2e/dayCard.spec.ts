@@ -3,7 +3,7 @@ import { type App, centreOf, expect, test } from './app';
 
 const top = async (app: App) => (await app.card.boundingBox())!.y;
 const scrollTop = (app: App) => app.id('day-card-scroll').evaluate((area) => area.scrollTop);
-const onContent = (app: App) => centreOf(app.id('day-card-event'));
+const onContent = (app: App) => centreOf(app.id('day-card-coefficient'));
 const onHeader = (app: App) => centreOf(app.id('day-card-date'));
 
 async function dragByMouse({ page }: App, from: { x: number; y: number }, x: number, y: number) {
@@ -62,7 +62,7 @@ test('dragging and scrolling do not fight', async ({ app, page }) => {
     await app.expectCardClosed();
 });
 
-test('changes day by button, swipe, strip and peak, across a year, and the grid follows', async ({
+test('changes day by button, swipe, strip and row, across a year, and the grid follows', async ({
     app,
 }) => {
     await app.launchAtCard('2026-12-31');
@@ -74,16 +74,18 @@ test('changes day by button, swipe, strip and peak, across a year, and the grid 
     await app.drag(await onHeader(app), { x: -120, y: -5 });
     await app.expectCardOn('2027-01-01');
     await app.button('Previous day').tap();
-    await app.button(/, Sun 3 January 2027/).tap();
+    await app.button(/, Sun 3,/).tap();
     await app.expectCardOn('2027-01-03');
     await app.launchAtCard('2027-01-22');
-    await app.button(/^Next peak: 98 on Sun 7 Feb/).tap();
+    await app.button(/peaks at 98 on Sun,? 7 Feb/).tap();
     await app.expectCardOn('2027-02-07');
+    await app.button(/^Full Moon, /).tap();
+    await app.expectCardOn('2027-02-20');
 });
 
 test('a mouse drag that starts on a button does not press it', async ({ app }) => {
     await app.launchAtCard('2027-01-22');
-    await dragByMouse(app, await centreOf(app.button(/, Mon 25 January/)), -150, 0);
+    await dragByMouse(app, await centreOf(app.button(/, Mon 25,/)), -150, 0);
     await app.expectCardOn('2027-01-23');
     await dragByMouse(app, await centreOf(app.button('Next day')), 0, 25);
     await app.cardAtRest();
@@ -91,14 +93,16 @@ test('a mouse drag that starts on a button does not press it', async ({ app }) =
 });
 
 for (const [date, step, x, outside] of [
-    ['1900-01-01', 'Previous day', 120, /December 1899/],
-    ['2100-12-31', 'Next day', -120, /January 2101/],
+    ['1900-01-01', 'Previous day', 120, /, (Fri 29|Sat 30|Sun 31),/],
+    ['2100-12-31', 'Next day', -120, /, (Sat 1|Sun 2|Mon 3),/],
 ] as const) {
     test(`nothing leads past ${date}`, async ({ app, page }) => {
         await app.launchAtCard(date);
         await expect(app.button(step)).toBeDisabled();
         await expect(app.button(outside).and(page.locator(':disabled'))).toHaveCount(3);
-        await expect(app.id('day-card-peak')).toBeEnabled({ enabled: date < '2100' });
+        for (const row of ['spring-tide', 'phase-row']) {
+            await expect(app.id(row).last()).toBeEnabled({ enabled: date < '2100' });
+        }
         await app.drag(await onContent(app), { x, y: 0 });
         await app.expectCardOn(date);
     });
@@ -107,7 +111,8 @@ for (const [date, step, x, outside] of [
 for (const width of [320, 360, 390]) {
     test(`at ${width} wide, nothing in the card moves from day to day`, async ({ app, page }) => {
         await page.setViewportSize({ width, height: 700 });
-        await app.launchAtCard('2026-09-05', { latitudeDeg: -34 });
+        // This month has a quarter whose sky is far from its percent, and so both notes.
+        await app.launchAtCard('2027-08-01', { latitudeDeg: -34 });
         const places = new Set<string>();
         for (let day = 0; day < 31; day++) {
             const boxes = await Promise.all(
@@ -160,6 +165,8 @@ test('500 random taps and drags end with no error and no stuck sheet', async ({ 
                 { ms: 40 + within(200), steps: 4 },
             );
         actionsOnCard += await app.card.count();
+        // The card's latitude link leads away.
+        if (await app.field('Latitude').isVisible()) await app.goTo('Calendar');
     }
     expect(actionsOnCard).toBeGreaterThan(100);
     // The sheet comes to rest wholly open or wholly gone, and still answers.
@@ -194,14 +201,35 @@ for (const [reducedMotion, gapMs] of [
         await page.emulateMedia({ reducedMotion });
         await app.launchAtCard('2027-01-13');
         const { x, y, height } = (await app.button('Close').boundingBox())!;
-        // The foot of the button lies over Sunday the 3rd.
-        const at = { x: x + 22, y: y + height - 3 };
+        const at = { x: x + 22, y: y + height - 1 };
+        // Only a test if a day lies under the foot of the button.
         expect((await app.cell('2027-01-03').boundingBox())!.y).toBeLessThan(at.y);
         await page.touchscreen.tap(at.x, at.y);
         await page.waitForTimeout(gapMs);
         await page.touchscreen.tap(at.x, at.y);
         await page.waitForTimeout(500);
         await app.expectCardClosed();
+    });
+}
+
+for (const [reducedMotion, gapMs] of [
+    ['reduce', 60],
+    ['no-preference', 220],
+] as const) {
+    test(`with motion set to ${reducedMotion}, a second tap ${gapMs} ms after one outside reaches nothing`, async ({
+        app,
+        page,
+    }) => {
+        await page.emulateMedia({ reducedMotion });
+        await app.launch();
+        await app.goTo('Calendar');
+        const { x, y } = await centreOf(app.button('Next month'));
+        await app.openCard('2027-01-13');
+        await page.touchscreen.tap(x, y);
+        await page.waitForTimeout(gapMs);
+        await page.touchscreen.tap(x, y);
+        await app.expectCardClosed();
+        await expect(app.heading).toContainText('January 2027');
     });
 }
 
@@ -218,5 +246,107 @@ test('every tap on the strip counts', async ({ app, page }) => {
 test('the focus stays in the card when an arrow reaches the end of the range', async ({ app }) => {
     await app.launchAtCard('1900-01-02');
     await app.button('Previous day').press('Enter');
-    await expect(app.card.getByRole('heading')).toBeFocused();
+    await expect(app.card.getByRole('heading', { level: 2 })).toBeFocused();
+});
+
+test('on a busy machine the sheet only ever moves down as it closes', async ({
+    app,
+    page,
+    context,
+}) => {
+    await app.launch();
+    await app.goTo('Calendar');
+    await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
+    for (let close = 0; close < 8; close++) {
+        await app.openCard('2027-01-22');
+        const offsets = await app.card.evaluate(
+            (card) =>
+                new Promise<number[]>((resolve) => {
+                    const seen = [0];
+                    new MutationObserver(() =>
+                        seen.push(new DOMMatrix(card.style.transform).m42),
+                    ).observe(card, { attributeFilter: ['style'] });
+                    // Late in a frame, so that the animation starts after the frame's own time.
+                    requestAnimationFrame(() =>
+                        card.querySelector<HTMLElement>('[aria-label=Close]')!.click(),
+                    );
+                    const poll = setInterval(
+                        () => card.isConnected || (clearInterval(poll), resolve(seen)),
+                        20,
+                    );
+                }),
+        );
+        expect(offsets.at(-1)).toBeGreaterThan(0);
+        expect(offsets).toEqual([...offsets].sort((a, b) => a - b));
+    }
+});
+
+test.describe('scrolled down', () => {
+    test.use({ viewport: { width: 360, height: 640 } });
+
+    for (const [way, change, date] of [
+        ['an arrow', (app: App) => app.button('Next day').tap(), '2027-01-20'],
+        ['a swipe', (app: App) => app.drag({ x: 100, y: 400 }, { x: 120, y: 0 }), '2027-01-18'],
+        ['a spring tide', (app: App) => app.doubleTap(app.id('spring-tide').last()), '2027-02-07'],
+        ['a phase', (app: App) => app.doubleTap(app.id('phase-row').nth(1)), '2027-01-29'],
+    ] as const) {
+        test(`${way} brings the new day's figures into view`, async ({ app }) => {
+            await app.launchAtCard('2027-01-19');
+            await app.id('day-card-scroll').evaluate((area) => (area.scrollTop = 9999));
+            await expect(app.id('day-card-name')).not.toBeInViewport();
+            await change(app);
+            await app.expectCardOn(date);
+            for (const part of ['name', 'percent', 'coefficient']) {
+                await expect(app.id(`day-card-${part}`)).toBeInViewport({ ratio: 1 });
+            }
+        });
+    }
+
+    for (const scale of [1, 2]) {
+        test(`with text at ${scale}×, the strip stays under the finger`, async ({ app }) => {
+            await app.launchAtCard('2027-08-06');
+            await app.scaleText(scale);
+            await app
+                .id('spring-tide')
+                .first()
+                .evaluate((row) => row.scrollIntoView({ block: 'end' }));
+            await app
+                .button(/^Coefficient/)
+                .nth(4)
+                .tap({ trial: true });
+            const stripTop = async () => Math.round((await app.id('tide-strip').boundingBox())!.y);
+            const before = await stripTop();
+            for (const day of ['07', '08', '09', '10']) {
+                await app
+                    .button(/^Coefficient/)
+                    .nth(4)
+                    .tap();
+                await app.expectCardOn(`2027-08-${day}`);
+                await expect.poll(stripTop).toBe(before);
+            }
+        });
+    }
+});
+
+test('with text at 200% the pager keeps to two lines', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launchAtCard('2026-09-30');
+    await app.scaleText(2);
+    await expect(app.card.getByRole('heading', { level: 2 })).toHaveText(/^\s*30 Sept?12:00 UTC$/);
+    expect((await app.card.getByRole('heading', { level: 2 }).boundingBox())!.height).toBeLessThan(
+        70,
+    );
+});
+
+test('the hemisphere link reaches the slider, wherever Predict was left', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launch();
+    await app.goTo('Predict');
+    await app.eventRows().last().scrollIntoViewIfNeeded();
+    await app.goTo('Calendar');
+    await app.openCard('2027-01-22');
+    await app.button(/change latitude/).tap();
+    await app.expectCardClosed();
+    await expect(app.field('Latitude')).toBeInViewport({ ratio: 1 });
+    await expect(app.field('Latitude')).toBeFocused();
 });

@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { expect, test } from './app';
 import { measureDisc } from './pixels';
 
@@ -12,15 +13,12 @@ function instantAt(angleDeg: number) {
 const ANGLES = [0.01, 20, 45, 70, 89, 91, 110, 135, 160, 180, 200, 225, 269, 271, 300, 340];
 
 for (const latitudeDeg of [51, -34]) {
-    test(`at latitude ${latitudeDeg} the lit share and side are right, with no seam`, async ({
-        app,
-        page,
-    }) => {
+    test(`at latitude ${latitudeDeg} the lit share and side are right`, async ({ app, page }) => {
         await app.launch({ latitudeDeg });
         for (const angle of ANGLES) {
             await app.setClock(instantAt(angle));
             await page.reload();
-            const { litPercent, litSide, across } = await measureDisc(page.getByRole('img'));
+            const { litPercent, litSide } = await measureDisc(page.getByRole('img'));
             const expected = 50 * (1 - Math.cos((angle * Math.PI) / 180));
             expect(Math.abs(litPercent - expected), `share at ${angle}°`).toBeLessThanOrEqual(2);
             if (expected > 1 && expected < 99) {
@@ -28,13 +26,46 @@ for (const latitudeDeg of [51, -34]) {
                     angle < 180 === latitudeDeg >= 0 ? 'right' : 'left',
                 );
             }
+        }
+    });
+
+    test(`at latitude ${latitudeDeg} the flat disc has no seam in any phase`, async ({ app }) => {
+        await app.launch({ latitudeDeg });
+        await app.goTo('Calendar');
+        for (const cell of await app.cells().all()) {
+            const { litSide, across } = await measureDisc(cell);
             // Inside the rim, brightness only ever rises towards the lit side. A seam would dip.
             const inside = across.slice(6, -6);
             const towardsLight = litSide === 'right' ? inside : inside.reverse();
             const dips = towardsLight.slice(1).map((level, x) => towardsLight[x] - level);
             // Blending can round by one level in 255.
-            expect(Math.max(...dips), `seam at ${angle}°`).toBeLessThanOrEqual(1);
+            expect(
+                Math.max(...dips),
+                `${await cell.getAttribute('data-testid')}`,
+            ).toBeLessThanOrEqual(1);
         }
+    });
+
+    test(`at latitude ${latitudeDeg} Crisium is ${latitudeDeg > 0 ? 'upper right' : 'lower left'} on every large disc`, async ({
+        app,
+        page,
+    }) => {
+        // At 16° N, 59° E. The place opposite it is highland.
+        const [x, y] = [0.824, 0.276].map((share) => share * Math.sign(latitudeDeg));
+        const expectCrisium = async (scope: Locator) => {
+            const { at } = await measureDisc(scope);
+            expect(at(x, y)).toBeLessThan(175);
+            expect(at(x, y)).toBeLessThan(at(-x, -y) - 30);
+            // A dark spot of its own, with pale ground between it and Tranquillitatis.
+            expect(at(x, y)).toBeLessThan(at(0.86 * x, 1.15 * y) - 30);
+        };
+        await app.launch({ now: '2027-01-22T11:30Z', latitudeDeg });
+        await expectCrisium(page.getByRole('img'));
+        await app.goTo('Predict');
+        await expectCrisium(app.id('prediction'));
+        await app.goTo('Calendar');
+        await app.openCard('2027-01-22');
+        await expectCrisium(app.card);
     });
 }
 

@@ -21,5 +21,8 @@ export async function measureDisc(scope: Locator) {
         litSide: count.right > count.left ? 'right' : 'left',
         /** The brightness of each pixel along the middle row. */
         across,
+        /** The brightness at a place given in radii, right and up from the centre. */
+        at: (right: number, up: number) =>
+            brightness(((1 + right) * width) / 2, ((1 - up) * height) / 2),
     };
 }

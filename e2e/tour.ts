@@ -10,6 +10,7 @@ export async function tour(app: App, look: (view: string) => Promise<unknown>) {
     await app.cardAtRest();
     await look('card');
     await app.button(/How this is worked out/).click();
+    await app.button(/Show six months/).click();
     await app.button('Previous day').click();
     await look('unfolded card');
     await app.button('Close').click();

@@ -33,10 +33,10 @@ test('icons and splash', async ({ app, page }) => {
 });
 
 test.describe(() => {
-    test.use({ deviceScaleFactor: 2, timezoneId: 'Europe/Paris' });
+    test.use({ deviceScaleFactor: 2, timezoneId: 'Europe/London' });
 
     test('screenshot', async ({ app, page }) => {
-        await app.launchAtCard('2027-01-19', { now: '2027-01-06T09:30Z' });
+        await app.launchAtCard('2027-01-23', { now: '2027-01-06T09:30Z' });
         await page.screenshot({ path: 'docs/day-card.png' });
     });
 });

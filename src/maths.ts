@@ -10,3 +10,7 @@ export function mod(value: number, divisor: number): number {
 export function clamp(value: number, min: number, max: number): number {
     return value < min ? min : value > max ? max : value;
 }
+
+export function cosDeg(angleDeg: number): number {
+    return Math.cos(angleDeg * RADIANS_PER_DEGREE);
+}

@@ -60,6 +60,15 @@ export const layout = StyleSheet.create({
     },
     /** With `card`, for a few centred lines. */
     notice: { alignItems: 'center', paddingVertical: 25 },
+    /** For a Text. */
+    chip: {
+        overflow: 'hidden',
+        paddingVertical: spacing.tight,
+        paddingHorizontal: spacing.gap,
+        borderRadius: radii.card,
+        backgroundColor: colors.accentTint,
+        color: colors.text,
+    },
     column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
     /** Two things at either end of a line, or on two lines when large text needs the room. */
     spread: {

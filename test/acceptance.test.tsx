@@ -36,7 +36,7 @@ test('3. Coefficient range', async () => {
         const coefficient = Number(app.textOfId('day-card-coefficient'));
         expect(coefficient).toBeGreaterThanOrEqual(40);
         expect(coefficient).toBeLessThanOrEqual(120);
-        expect(app.textOfId('day-card-chips').split(' ')[0]).toBe(bandFor(coefficient));
+        expect(app.textOfId('day-card-band').split(' ')[0]).toBe(bandFor(coefficient));
         await app.press('Close');
         await app.wait(500);
         await app.press('Next month');
@@ -57,7 +57,7 @@ test('5. Day detail', async () => {
         app.textOfId(`day-card-${part}`),
     );
     expect(shown).toEqual([
-        expect.stringMatching(/^Fri 15 Jan\w* 2027$/),
+        expect.stringMatching(/^Fri,? 15 January 2027$/),
         'First Quarter',
         '53%',
         '59',

@@ -1,17 +1,46 @@
-// Days worked at 12:00 UTC from the defining formulas. Event times and true percents are
+// Days worked at 12:00 UTC from the defining formulas. Event times and the sky's percents are
 // astronomy-engine's, good to two minutes and 0.1 point.
 // prettier-ignore
 export const WORKED_DAYS = ([
-    ['1900-01-01', 'New Moon', 0, 0.0, 116, 'Spring', 'Building', '1900-01-02', 116, 'New Moon', '1900-01-01T13:53Z'],
-    ['1969-07-20', 'Waxing Crescent', 35, 29.7, 68, 'Neap', 'Easing', '1969-07-29', 119, 'First Quarter', '1969-07-22T12:10Z'],
-    ['2000-02-29', 'Waning Crescent', 27, 28.7, 66, 'Neap', 'Building', '2000-03-06', 106, 'New Moon', '2000-03-06T05:17Z'],
-    ['2027-01-15', 'First Quarter', 53, 46.3, 59, 'Neap', 'Low', '2027-01-22', 119, 'First Quarter', '2027-01-15T20:35Z'],
-    ['2027-01-22', 'Full Moon', 100, 100.0, 119, 'Spring', 'Peak', '2027-02-07', 98, 'Full Moon', '2027-01-22T12:18Z'],
-    ['2027-08-08', 'First Quarter', 35, 42.8, 70, 'Moderate', 'Easing', '2027-08-17', 97, 'First Quarter', '2027-08-09T04:55Z'],
-    ['2100-12-31', 'New Moon', 0, 0.5, 116, 'Spring', 'Easing', null, null, 'New Moon', '2100-12-30T23:57Z'],
-] as const).map(([date, name, percent, truePercent, coefficient, band, trend, peakDate, peak, eventName, eventAt]) => (
-    { date, name, percent, truePercent, coefficient, band, trend, peakDate, peak, eventName, eventAt }
+    ['1900-01-01', 'New Moon', 0, 0.0, 116, 'Spring', 'New Moon', '1900-01-01T13:53Z'],
+    ['1969-07-20', 'Waxing Crescent', 35, 29.7, 68, 'Neap', 'First Quarter', '1969-07-22T12:10Z'],
+    ['2000-02-29', 'Waning Crescent', 27, 28.7, 66, 'Neap', 'New Moon', '2000-03-06T05:17Z'],
+    ['2027-01-15', 'First Quarter', 53, 46.3, 59, 'Neap', 'First Quarter', '2027-01-15T20:35Z'],
+    ['2027-01-22', 'Full Moon', 100, 100.0, 119, 'Spring', 'Full Moon', '2027-01-22T12:18Z'],
+    ['2027-08-08', 'First Quarter', 35, 42.8, 70, 'Moderate', 'First Quarter', '2027-08-09T04:55Z'],
+    ['2100-12-31', 'New Moon', 0, 0.5, 116, 'Spring', 'New Moon', '2100-12-30T23:57Z'],
+] as const).map(([date, name, percent, skyPercent, coefficient, band, eventName, eventAt]) => (
+    { date, name, percent, skyPercent, coefficient, band, eventName, eventAt }
 ));
+
+// A card, its zone, and its first two spring tides: their three days, peak and peak day.
+// prettier-ignore
+export const WORKED_SPRING_TIDES = ([
+    ['2027-01-06', 'Europe/London', ['Fri 8 Jan – Sun 10 Jan', 96, 'Thu 7 Jan'], ['Fri 22 Jan – Sun 24 Jan', 119, 'Fri 22 Jan']],
+    ['2027-01-24', 'Europe/London', ['Fri 22 Jan – Sun 24 Jan', 119, 'Fri 22 Jan'], ['Sun 7 Feb – Tue 9 Feb', 98, 'Sun 7 Feb']],
+    ['2027-01-25', 'Europe/London', ['Sun 7 Feb – Tue 9 Feb', 98, 'Sun 7 Feb'], ['Sat 20 Feb – Mon 22 Feb', 117, 'Sat 20 Feb']],
+    ['2027-01-25', 'Pacific/Auckland', ['Sat 23 Jan – Mon 25 Jan', 119, 'Fri 22 Jan'], ['Mon 8 Feb – Wed 10 Feb', 98, 'Sun 7 Feb']],
+    ['2100-12-31', 'UTC', ['Fri 31 Dec – Sun 2 Jan 2101', 117, 'Thu 30 Dec'], ['Sun 16 Jan 2101 – Tue 18 Jan 2101', 103, 'Sun 16 Jan 2101']],
+] as const).map(([date, zone, ...rows]) => (
+    { date, zone, rows: rows.map(([days, peak, on]) => `${days} Coefficient peaks at ${peak} on ${on}`) }
+));
+
+/** Without icons, line breaks, or the comma after a weekday, on which ICU's versions differ. */
+export const plain = (text: string) =>
+    text
+        .replace(/\b(\w+day|Mon|Tue|Wed|Thu|Fri|Sat|Sun),/g, '$1')
+        .replace(/[\s\uE000-\uF8FF]+/g, ' ')
+        .trim();
+
+/** How many minutes a card's "Fri 22 Jan" and "12:18", shown in the UTC zone, are from an instant. */
+export function localMinutesFrom(text: string, expected: string) {
+    const [date] = /\d+ [A-Z][a-z]{2}/.exec(text.replace(/\d+:\d\d/, ''))!;
+    const [time] = /\d\d:\d\d/.exec(text)!;
+    return (
+        Math.abs(Date.parse(`${date} ${expected.slice(0, 4)} ${time} UTC`) - Date.parse(expected)) /
+        60_000
+    );
+}
 
 /** The time in the first "YYYY-MM-DD HH:mm UTC" of a text. */
 export function shownUtcMs(text: string) {
@@ -79,5 +108,10 @@ export const TRICKY_CARDS = [
     { date: '2024-05-08', name: 'New Moon', eventAt: '2024-05-08T03:22Z' },
     { date: '2019-12-10', name: 'Waxing Gibbous', eventAt: '2019-12-12T05:12Z' },
     { date: '2019-12-11', name: 'Full Moon', eventAt: '2019-12-12T05:12Z' },
-    { date: '2026-05-10', name: 'Last Quarter', percent: '36%', truePercent: '43.9%' },
+    {
+        date: '2026-05-10',
+        name: 'Last Quarter',
+        percent: '36%',
+        note: 'The real moon is nearer 44%',
+    },
 ];

@@ -50,3 +50,15 @@ export function engineEvents(from: number, to: number) {
 
 export const enginePercent = (ms: number) =>
     100 * Astronomy.Illumination(Astronomy.Body.Moon, new Date(ms)).phase_fraction;
+
+/** The coefficient's crest near a new or full moon, by trying every minute. */
+export function crestNear(ms: number) {
+    let crest = ms;
+    for (const step of [3_600_000, 60_000]) {
+        const around = crest;
+        for (let at = around - 60 * step; at <= around + 60 * step; at += step) {
+            if (byFormula(at).unrounded > byFormula(crest).unrounded) crest = at;
+        }
+    }
+    return crest;
+}

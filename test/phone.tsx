@@ -7,7 +7,7 @@ import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
 import { useSnackbar } from '@/stores/snackbar';
-import { DEFAULTS, QUIZ_ANSWERS } from './cases';
+import { DEFAULTS, plain, QUIZ_ANSWERS } from './cases';
 import { disk } from './fakeFileSystem';
 
 type Element = ReturnType<typeof screen.getByText>;
@@ -33,7 +33,7 @@ export async function restart() {
 }
 
 export async function tap(element: Element) {
-    fireEvent.press(element);
+    fireEvent.press(element, { nativeEvent: { pageX: 100, pageY: 100 } });
     await wait(0);
 }
 
@@ -51,6 +51,14 @@ export function textOf(element: Element | string): string {
 
 export const textOfId = (testId: string) => textOf(screen.getByTestId(testId));
 export const eventRows = () => screen.getAllByTestId('event-row').map(textOf);
+export const rows = (testId: string) =>
+    screen.getAllByTestId(testId).map((row) => plain(textOf(row)));
+export const cardDate = () =>
+    plain(
+        screen
+            .getByRole('heading', { name: /12:00 UTC/ })
+            .props['aria-label'].split('. Figures')[0],
+    );
 export const discLabel = () => screen.getByRole('img').props['aria-label'];
 
 /** Read from the drawing itself: the sweep flag of the lit half's arc. */
@@ -85,6 +93,13 @@ export async function layOutText(scale: number, width: number) {
 }
 
 export const modal = () => screen.UNSAFE_getByType(Modal);
+
+/** Lets a closing modal go. iOS then reports its dismissal, which Android does not. */
+export async function finishClosing() {
+    await wait(500);
+    if (Platform.OS === 'ios') act(() => modal().props.onDismiss());
+    await wait(50);
+}
 
 export async function setAppState(state: string) {
     const { calls, results } = jest.mocked(AppState.addEventListener).mock;

@@ -26,12 +26,6 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 
 setUpTests();
 
-// Names come from the device's locale, and these tests read them in English.
-const DateTimeFormat = Intl.DateTimeFormat;
-Intl.DateTimeFormat = Object.assign(function (locale = 'en-US', options) {
-    return new DateTimeFormat(locale, options);
-}, DateTimeFormat);
-
 // React and the libraries report misuse this way, and a test should not pass over it.
 let complaints: jest.SpyInstance[];
 beforeEach(() => {

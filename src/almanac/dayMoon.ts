@@ -1,59 +1,50 @@
+// The moon's half of the day card.
 import { getMoonIllumination } from 'suncalc';
 import { isDayInRange, noonOf } from '@/calendar/days';
-import type { DayFigures, EpochDay, TideDay } from '@/types/calendar';
-import type { TideTrend } from '@/types/moon';
-import { julianDayAt } from './instants';
+import { localDayOf, nearestMinuteOf, UTC } from '@/calendar/localTime';
+import type { EpochDay, Zone } from '@/types/calendar';
+import type { ComingPhase, DayMoon } from '@/types/dayCard';
+import type { PhaseEvent } from '@/types/moon';
 import { moonStateAt } from './moonState';
 import { eventOfQuarter, namingQuarterAt, nextPhaseEvents } from './phaseEvents';
-import { trendOf, unroundedCoefficient } from './tide';
+import { EVENT_KINDS, nameOfEvent } from './phaseNames';
 
-const WEEK_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
-
-/** Gathers everything that the day card shows. */
-export function dayFiguresFor(day: EpochDay): DayFigures {
-    if (!Number.isInteger(day) || !isDayInRange(day)) {
-        throw new RangeError(`day must be a whole day from 1900 to 2100, but is ${String(day)}`);
-    }
-    const noon = noonOf(day);
-    const namingQuarter = namingQuarterAt(noon.getTime());
-    return {
-        day,
-        moon: moonStateAt(noon),
-        truePercent: truePercentAt(noon),
-        event: namingQuarter === null ? nextPhaseEvents(noon, 1)[0] : eventOfQuarter(namingQuarter),
-        eventNamesDay: namingQuarter !== null,
-        trend: trendOn(day),
-        week: WEEK_OFFSETS.map((offset) => tideOn(day + offset)),
-        nextPeak: tideOn(firstPeakAfter(day)),
-    };
-}
+const NOTICEABLE_POINTS = 5;
 
 /** Percent lit as seen from the centre of the Earth, from the moon's true position. */
-export function truePercentAt(instant: Date): number {
+export function skyPercentAt(instant: Date): number {
     return 100 * getMoonIllumination(instant).fraction;
 }
 
-function tideOn(day: EpochDay): TideDay {
-    const { coefficient, band } = moonStateAt(noonOf(day));
-    return { day, coefficient, band, inRange: isDayInRange(day) };
+function namingEventOf(day: EpochDay): PhaseEvent | null {
+    const quarter = namingQuarterAt(noonOf(day).getTime());
+    return quarter === null ? null : eventOfQuarter(quarter);
 }
 
-function unroundedCoefficientOn(day: EpochDay): number {
-    return unroundedCoefficient(julianDayAt(noonOf(day).getTime()));
-}
-
-function trendOn(day: EpochDay): TideTrend {
-    return trendOf(
-        unroundedCoefficientOn(day - 1),
-        unroundedCoefficientOn(day),
-        unroundedCoefficientOn(day + 1),
-    );
-}
-
-function firstPeakAfter(day: EpochDay): EpochDay {
-    let peak = day + 1;
-    while (trendOn(peak) !== 'Peak') {
-        peak++;
+export function dayMoonOf(day: EpochDay): DayMoon {
+    if (!Number.isInteger(day) || !isDayInRange(day)) {
+        throw new RangeError(`day must be a whole day from 1900 to 2100, but is ${String(day)}`);
     }
-    return peak;
+    const moon = moonStateAt(noonOf(day));
+    const skyPercent = Math.round(skyPercentAt(noonOf(day)));
+    return {
+        moon,
+        skyPercent,
+        isSkyNoticeable: Math.abs(skyPercent - moon.illuminationPct) >= NOTICEABLE_POINTS,
+        namingEvent: namingEventOf(day),
+    };
+}
+
+/** One of each principal phase, after the event that names the day or else after its noon. */
+export function phasesAfter(day: EpochDay, zone: Zone): ComingPhase[] {
+    const after = new Date(namingEventOf(day)?.instantUtc ?? noonOf(day));
+    return nextPhaseEvents(after, EVENT_KINDS.length).map((event) => {
+        // Far from Greenwich, the local date's noon UTC can be more than a day from the event.
+        const localDay = localDayOf(nearestMinuteOf(event.instantUtc), zone);
+        const bearsName = moonStateAt(noonOf(localDay)).phaseName === nameOfEvent(event.kind);
+        return {
+            ...event,
+            day: bearsName ? localDay : localDayOf(new Date(event.instantUtc), UTC),
+        };
+    });
 }

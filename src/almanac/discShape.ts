@@ -1,5 +1,5 @@
+import { cosDeg } from '@/maths';
 import type { Hemisphere } from '@/types/moon';
-import { cosDeg } from './meanMonth';
 
 export interface DiscShape {
     litSide: 'left' | 'right';

@@ -1,2 +1,3 @@
 export { moonStateAt } from './moonState';
 export { nextPhaseEvents } from './phaseEvents';
+export { nextSpringTides } from './springTides';

@@ -1,6 +1,7 @@
+import { cosDeg } from '@/maths';
 import type { MoonState, PhaseName } from '@/types/moon';
 import { checkedMs, julianDayAt } from './instants';
-import { ageDaysAt, cosDeg, phaseAngleDegAtAge } from './meanMonth';
+import { ageDaysAt, phaseAngleDegAtAge } from './meanMonth';
 import { namingQuarterAt } from './phaseEvents';
 import { PHASE_NAMES } from './phaseNames';
 import { placeInLunation } from './phaseSeries';

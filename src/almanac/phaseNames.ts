@@ -22,3 +22,8 @@ export const EVENT_KINDS: readonly PhaseEventKind[] = [
 export function nameOfEvent(kind: PhaseEventKind): PhaseName {
     return PHASE_NAMES[2 * EVENT_KINDS.indexOf(kind)];
 }
+
+/** The angle that shows a phase at its most typical: 0°, 45°, … 315°. */
+export function standardAngleOf(name: PhaseName): number {
+    return (360 * PHASE_NAMES.indexOf(name)) / PHASE_NAMES.length;
+}

@@ -1,5 +1,6 @@
-import type { TideBand, TideTrend } from '@/types/moon';
-import { ageDaysAt, cosDeg, phaseAngleDegAtAge } from './meanMonth';
+import { cosDeg } from '@/maths';
+import type { TideBand } from '@/types/moon';
+import { ageDaysAt, phaseAngleDegAtAge } from './meanMonth';
 
 export const COEFFICIENT_MIN = 40;
 export const COEFFICIENT_MAX = 120;
@@ -20,17 +21,6 @@ export function unroundedCoefficient(julianDay: number): number {
 /** Takes the rounded coefficient, so that the word always matches the number beside it. */
 export function bandOf(coefficient: number): TideBand {
     return coefficient < 70 ? 'Neap' : coefficient > 95 ? 'Spring' : 'Moderate';
-}
-
-/** Takes the unrounded coefficients of three days running. */
-export function trendOf(before: number, current: number, after: number): TideTrend {
-    if (current > before && current > after) {
-        return 'Peak';
-    }
-    if (current < before && current < after) {
-        return 'Low';
-    }
-    return after > before ? 'Building' : 'Easing';
 }
 
 /** Where a coefficient lies on its scale, from 0 to 1. */

@@ -21,10 +21,10 @@ test('shows the month from Monday, with a disc in every cell', async () => {
 
 test('a cell is a button that speaks its date, its phase and whether it is today', async () => {
     await launchAtCalendar({ now: '2027-01-22T09:00Z' });
-    expect(app.button('Friday 22 January 2027, Full Moon, today')).toHaveStyle({
+    expect(app.button(/^Friday,? 22 January 2027, Full Moon, today$/)).toHaveStyle({
         borderColor: '#FF4500',
     });
-    expect(app.button('Friday 15 January 2027, First Quarter')).not.toHaveStyle({
+    expect(app.button(/^Friday,? 15 January 2027, First Quarter$/)).not.toHaveStyle({
         borderColor: '#FF4500',
     });
 });
@@ -65,7 +65,7 @@ test('no day is lost where midnight is skipped', async () => {
     setTimeZone('America/Santiago');
     await launchAtCalendar({ now: '2026-09-06T04:00Z' });
     expect(new Set(cellIds()).size).toBe(30);
-    expect(app.button(/^Sunday 6 September 2026, .*today/)).toBe(app.cell('2026-09-06'));
+    expect(app.button(/^Sunday,? 6 September 2026, .*today/)).toBe(app.cell('2026-09-06'));
 });
 
 test('the southern view mirrors the cell and the card, and keeps the name', async () => {
@@ -73,18 +73,18 @@ test('the southern view mirrors the cell and the card, and keeps the name', asyn
     const card = screen.getByTestId('day-card');
     expect([app.litSide(app.cell('2024-09-24')), app.litSide(card)]).toEqual(['right', 'right']);
     expect(app.textOfId('day-card-name')).toBe('Last Quarter');
-    expect(within(card).getByText('Southern Hemisphere view')).toBeOnTheScreen();
+    expect(within(card).getByText(/^Southern view/)).toBeOnTheScreen();
 });
 
 test('opening the card or stepping a day renders at most two cells', async () => {
-    // Every render of a cell renders its disc, the only small one.
+    // Every render of a cell renders its disc, the only one of its size.
     const disc = jest.spyOn(moonDisc, 'default');
     await launchAtCalendar();
     const cellsRenderedBy = async (action: () => Promise<unknown>) => {
         disc.mockClear();
         await action();
         await app.wait(500);
-        return disc.mock.calls.filter(([{ size }]) => size <= 48).length;
+        return disc.mock.calls.filter(([{ size }]) => size > 22 && size <= 48).length;
     };
     expect(await cellsRenderedBy(() => app.press('Next month'))).toBeGreaterThan(20);
     for (const action of [

@@ -13,21 +13,38 @@ import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
 import { monthText } from '@/text/dates';
 import type { EpochDay } from '@/types/calendar';
+import type { ScreenProps } from './routes';
 
-export default function CalendarScreen(): ReactElement {
-    const { now, zone } = useClock();
-    const today = localDayOf(now, zone);
+export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
+    const clock = useClock();
+    const today = localDayOf(clock.now, clock.zone);
     const hemisphere = useHemisphere();
     const [isCardOpen, setCardOpen] = useState(false);
     const { view, showDay, changeDay, changeMonth } = useCalendarView(today, isCardOpen);
     const selectedDay = selectedDayOf(view);
     const selectedCellRef = useRef<View>(null);
+    const isBoundForLatitude = useRef(false);
     // The card speaks for itself when it is what changed the month.
     useAnnouncement(selectedDay === null ? monthText(view) : null);
 
     function openCard(day: EpochDay): void {
         showDay(day);
         setCardOpen(true);
+        isBoundForLatitude.current = false;
+    }
+
+    function closeForLatitude(): void {
+        isBoundForLatitude.current = true;
+        setCardOpen(false);
+    }
+
+    // A phone detaches a hidden tab, so the change of tab waits for the card's modal to go.
+    function leaveCard(): void {
+        if (isBoundForLatitude.current) {
+            navigation.navigate('Predict', { goesToLatitude: true });
+        } else {
+            moveFocusTo(selectedCellRef);
+        }
     }
 
     return (
@@ -62,13 +79,14 @@ export default function CalendarScreen(): ReactElement {
             {selectedDay !== null && (
                 <DayCard
                     day={selectedDay}
-                    zone={zone}
+                    clock={clock}
                     hemisphere={hemisphere}
                     isOpen={isCardOpen}
                     onChoose={showDay}
                     onStep={changeDay}
                     onClose={() => setCardOpen(false)}
-                    onHidden={() => moveFocusTo(selectedCellRef)}
+                    onChangeLatitude={closeForLatitude}
+                    onHidden={leaveCard}
                 />
             )}
         </>

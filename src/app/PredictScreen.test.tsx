@@ -112,7 +112,7 @@ test("a change of zone takes effect within a minute, without Date's stale local 
     expect(utc()).toBe('2027-01-06 14:00 UTC');
     await app.goTo('Calendar');
     await app.openCard('2027-01-22');
-    expect(app.textOfId('day-card-event')).toMatch(/ 12:(1\d) UTC 21:\1 your time/);
+    expect(app.textOfId('day-card-notes')).toMatch(/ 21:1[78]\syour time/);
     getters.forEach((getter) => expect(getter).not.toHaveBeenCalled());
 });
 

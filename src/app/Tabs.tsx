@@ -1,6 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
@@ -9,6 +9,7 @@ import { colors, sizes } from '@/tokens';
 import CalendarScreen from './CalendarScreen';
 import PredictScreen from './PredictScreen';
 import QuizScreen from './QuizScreen';
+import type { Routes } from './routes';
 import TabButton from './TabButton';
 import { styles } from './Tabs.styles';
 import TodayScreen from './TodayScreen';
@@ -30,7 +31,7 @@ if (Platform.OS === 'web') {
     enableScreens();
 }
 
-const Tab = createBottomTabNavigator();
+const Tab = createBottomTabNavigator<Routes>();
 
 export default function Tabs(): ReactElement {
     const { bottom } = useSafeAreaInsets();
@@ -64,7 +65,7 @@ export default function Tabs(): ReactElement {
                     <Tab.Screen
                         key={name}
                         name={name}
-                        component={screen}
+                        component={screen as ComponentType}
                         options={{
                             tabBarAccessibilityLabel: name,
                             tabBarIcon: ({ focused, color }) => (

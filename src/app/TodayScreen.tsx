@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { moonStateAt } from '@/almanac';
 import EventList from '@/components/EventList/EventList';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
@@ -8,7 +8,7 @@ import TideSummary from '@/components/TideSummary/TideSummary';
 import { useClock } from '@/hooks/useClock';
 import { useHemisphere } from '@/stores/settings';
 import { ageText } from '@/text/figures';
-import { layout } from '@/tokens';
+import { layout, typography } from '@/tokens';
 
 export default function TodayScreen(): ReactElement {
     const { now } = useClock();
@@ -16,13 +16,9 @@ export default function TodayScreen(): ReactElement {
     const moon = moonStateAt(now);
     return (
         <Screen title="Today" hasNoControls>
-            <MoonSummary
-                stacked
-                testID="today"
-                moon={moon}
-                hemisphere={hemisphere}
-                notes={[ageText(moon.ageDays)]}
-            />
+            <MoonSummary stacked testID="today" moon={moon} hemisphere={hemisphere}>
+                <Text style={typography.note}>{ageText(moon.ageDays)}</Text>
+            </MoonSummary>
             <View style={layout.card}>
                 <TideSummary testID="today" moon={moon} />
             </View>

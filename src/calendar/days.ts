@@ -35,5 +35,9 @@ export function noonOf(day: EpochDay): Date {
 
 /** As YYYY-MM-DD. */
 export function isoDateOf(day: EpochDay): string {
-    return noonOf(day).toISOString().slice(0, 10);
+    return noonOf(day).toISOString().split('T')[0];
+}
+
+export function dayOfIsoDate(isoDate: string): EpochDay {
+    return Date.parse(isoDate) / MS_PER_DAY;
 }

@@ -26,6 +26,11 @@ export function localDayOf(instant: Date, zone: Zone): EpochDay {
     return Math.floor(wallMsAt(instant, zone) / MS_PER_DAY);
 }
 
+/** Dropping the seconds of the result rounds to the nearest minute, in any zone. */
+export function nearestMinuteOf(instantUtc: string): Date {
+    return new Date(Date.parse(instantUtc) + MS_PER_MINUTE / 2);
+}
+
 export function localFieldsOf(instant: Date, zone: Zone): LocalFields {
     const [date, time] = new Date(wallMsAt(instant, zone)).toISOString().split('T');
     // A year after 9999 comes with a sign and padding.

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, Text } from 'react-native';
 
-const LINE_HEIGHT = 10;
+const LINE_HEIGHT = 20;
 
 const styles = StyleSheet.create({
     gauge: {
         position: 'absolute',
         left: 0,
         right: 0,
-        fontSize: LINE_HEIGHT,
+        fontSize: 13,
         lineHeight: LINE_HEIGHT,
         opacity: 0,
         pointerEvents: 'none',
@@ -16,23 +16,22 @@ const styles = StyleSheet.create({
 });
 
 /**
- * Whether a view is too narrow for its text, and an unseen gauge to put inside it. `neededWidth` is
- * what the view needs at the normal text size. The gauge is one blank line, so the answer follows
- * the text size both ways, and the roomier layout cannot undo itself.
+ * A view's width divided by the text's scale, and an unseen gauge to put inside that view. The gauge
+ * is one blank line, so it follows the text size both ways, whatever the view then chooses to show.
  */
-export function useIsCrowded(neededWidth: number): [boolean, ReactElement] {
-    const [isCrowded, setCrowded] = useState(false);
+export function useTextRoom(): [number, ReactElement] {
+    const [room, setRoom] = useState(Infinity);
+
+    function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+        // A hidden tab has no size.
+        if (layout.height > 0) {
+            setRoom((layout.width * LINE_HEIGHT) / layout.height);
+        }
+    }
+
     return [
-        isCrowded,
-        <Text
-            key="gauge"
-            aria-hidden
-            testID="text-gauge"
-            style={styles.gauge}
-            onLayout={({ nativeEvent: { layout } }) =>
-                setCrowded(layout.width < (neededWidth * layout.height) / LINE_HEIGHT)
-            }
-        >
+        room,
+        <Text key="gauge" aria-hidden testID="text-gauge" style={styles.gauge} onLayout={measure}>
             {'\u00A0'}
         </Text>,
     ];

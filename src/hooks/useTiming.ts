@@ -1,14 +1,16 @@
-import { Easing, ReduceMotion, type WithTimingConfig } from 'react-native-reanimated';
+import { ReduceMotion, type WithTimingConfig } from 'react-native-reanimated';
 import { useIsMotionReduced } from './useIsMotionReduced';
 
-const GLIDE: WithTimingConfig = {
-    duration: 220,
-    easing: Easing.out(Easing.cubic),
-    reduceMotion: ReduceMotion.Never,
-};
+/** A frame's time can be earlier than the start of its animation, which must not then run backwards. */
+function easeOut(progress: number): number {
+    'worklet';
+    return 1 - (1 - Math.max(0, progress)) ** 3;
+}
+
 const JUMP: WithTimingConfig = { reduceMotion: ReduceMotion.Always };
 
 /** The timing of every animation. */
-export function useTiming(): WithTimingConfig {
-    return useIsMotionReduced() ? JUMP : GLIDE;
+export function useTiming(duration: number = 220): WithTimingConfig {
+    const isReduced = useIsMotionReduced();
+    return isReduced ? JUMP : { duration, easing: easeOut, reduceMotion: ReduceMotion.Never };
 }

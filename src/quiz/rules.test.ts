@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { seededRandom } from '@test/seededRandom';
-import { PHASE_NAMES } from '@/almanac/phaseNames';
-import { afterReveal, isNewBest, newSession, standardAngleOf, withAnswer } from './rules';
+import { PHASE_NAMES, standardAngleOf } from '@/almanac/phaseNames';
+import { afterReveal, isNewBest, newSession, withAnswer } from './rules';
 
 test('ten rounds, no target twice running, four distinct options with the target', () => {
     // Any numbers at all, including the extremes that a real source rarely gives.

@@ -63,8 +63,3 @@ export function afterReveal(session: QuizSession): QuizSession {
 export function isNewBest(score: number, best: number | null): boolean {
     return score > (best ?? -1);
 }
-
-/** The angle at which the quiz draws a phase: 0°, 45°, … 315°. */
-export function standardAngleOf(name: PhaseName): number {
-    return (360 * PHASE_NAMES.indexOf(name)) / PHASE_NAMES.length;
-}

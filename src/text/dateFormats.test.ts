@@ -1,24 +1,78 @@
-const DateTimeFormat = Intl.DateTimeFormat;
+import { plain } from '@test/cases';
+import { device } from '@test/device';
+import { epochDay } from '@test/oracle';
 
-/** January's name on a device whose Intl ignores the calendar option, as Hermes on iOS does. */
-function januaryIgnoringCalendar(deviceLocale: string) {
-    const formatters = jest
-        .spyOn(Intl, 'DateTimeFormat')
-        .mockImplementation(
-            (locale = deviceLocale, options) =>
-                new DateTimeFormat(locale, { ...options, calendar: undefined }),
-        );
+function textsIn(locale: string, isHermes = false) {
+    Object.assign(device, { locale, isHermes });
     jest.resetModules();
-    const name = jest.requireActual('./dateNames').monthName(0, 'long');
-    formatters.mockRestore();
-    return name;
+    return { ...jest.requireActual('./dates'), ...jest.requireActual('./weekdays') };
 }
 
+const JANUARY = { year: 2027, month: 1 };
+
+describe.each([false, true])('with Hermes’s Intl: %p', (isHermes) => {
+    test.each([
+        ['pl-PL', '2019-12-24', '24 grudnia 2019'],
+        ['ru-RU', '2024-06-09', '9 июня 2024'],
+        ['fi-FI', '2026-09-28', '28. syyskuuta 2026'],
+        ['en-US', '2027-01-22', 'January 22, 2027'],
+        ['ja-JP', '2027-01-22', '2027年1月22日'],
+    ])('in %s, %s has the order and the case of %s', (locale, date, expected) => {
+        const { DAY_TITLES, spokenDayText } = textsIn(locale, isHermes);
+        expect(DAY_TITLES[0](epochDay(date))).toContain(expected);
+        expect(spokenDayText(epochDay(date))).toContain(expected);
+    });
+
+    test.each([
+        ['cs-CZ', { year: 2024, month: 6 }, 'červen 2024'],
+        ['ja-JP', JANUARY, '2027年1月'],
+    ])("in %s a month's title is whole", (locale, month, expected) => {
+        expect(textsIn(locale, isHermes).monthText(month)).toBe(expected);
+    });
+});
+
 test.each([
-    ['fa-IR', 'January'],
-    ['ar-SA-u-ca-islamic-umalqura', 'January'],
     ['th-TH', 'มกราคม'],
-    ['de-DE', 'Januar'],
-])('in %s the first month is Gregorian: %s', (locale, name) => {
-    expect(januaryIgnoringCalendar(locale)).toBe(name);
+    ['fa-IR', 'ژانویه'],
+    ['ar-EG', 'يناير'],
+    ['ar-SA-u-ca-islamic-umalqura', 'يناير'],
+])('%s keeps its names, with the Gregorian calendar and the digits 0–9', (locale, january) => {
+    expect(textsIn(locale).spokenDayText(epochDay('2027-01-22'))).toMatch(
+        new RegExp(`22 ${january}.* 2027`),
+    );
+});
+
+test.each([
+    'th-TH',
+    'fa-IR',
+    'ar-SA',
+    'ar-EG',
+    'ja-JP-u-ca-japanese',
+    'mr-IN',
+    'en-US-u-ca-buddhist',
+])('where the engine will not give those, %s is in English', (locale) => {
+    const { monthText, spokenDayText, weekdayHeadings } = textsIn(locale, true);
+    expect(monthText(JANUARY)).toBe('January 2027');
+    expect(plain(spokenDayText(epochDay('2027-01-22')))).toBe('Friday 22 January 2027');
+    expect(weekdayHeadings().usual[0]).toBe('Mon');
+});
+
+test.each([
+    ['en-GB', 'Mon', 'M'],
+    ['ru-RU', 'пн', 'П'],
+    ['ar-EG', 'ن', 'ن'],
+    ['ur-PK', 'پیر', 'پی'],
+    ['sw-KE', 'Juma', 'Ju'],
+])(
+    "in %s Monday's heading is %s or %s, never another language's initial",
+    (locale, usual, initial) => {
+        const headings = textsIn(locale).weekdayHeadings();
+        expect([headings.usual[0], headings.initials[0]]).toEqual([usual, initial]);
+    },
+);
+
+test('a right-to-left date is set apart from the English around it, and no other is', () => {
+    const day = epochDay('2027-01-22');
+    expect(textsIn('ar-EG').nearbyDaysText([day], 2027)).toMatch(/^\u200E\u2067.*22.*\u2069$/);
+    expect(textsIn('ru-RU').nearbyDaysText([day], 2027)).toBe('пт, 22 янв.');
 });

@@ -1,6 +1,7 @@
-import { epochDay } from '@test/oracle';
-import { clock } from '@/services/clock';
-import { localTimeText, utcText } from './dates';
+import { plain } from '@test/cases';
+import { DAY_MS } from '@test/oracle';
+import { readClock } from '@/services/clock';
+import { localMomentText, timeText, utcText } from './dates';
 
 test.each([
     ['2027-01-22T12:17:29.999Z', '2027-01-22 12:17 UTC'],
@@ -13,9 +14,21 @@ test.each([
 
 test.each([
     // Bangkok was 6 h 42 min 4 s ahead in 1900.
-    ['Asia/Bangkok', '1900-01-31T01:22:28Z', '1900-01-31', /^08:05 your time, \S+ 31 \S+$/],
-    ['Asia/Tokyo', '2100-12-31T14:59:40Z', '2100-12-31', /^00:00 your time, \S+ 1 \S+ 2101$/],
-])('in %s, %s is rounded and dated locally', (zone, instant, day, text) => {
+    ['Asia/Bangkok', '1900-01-31T01:22:28Z', 1900, 'Wed 31 Jan 08:05'],
+    ['Asia/Tokyo', '2100-12-31T14:59:40Z', 2100, 'Sat 1 Jan 2101 00:00'],
+])('in %s, %s is rounded and dated locally', (zone, instant, year, text) => {
     setTimeZone(zone);
-    expect(localTimeText(instant, clock.zone(), epochDay(day))).toMatch(text);
+    const { date, time } = localMomentText(instant, readClock(), year);
+    expect(plain(`${date} ${time}`)).toBe(text);
+});
+
+test("every minute of the day reads as Intl's 12-hour clock has it", () => {
+    const byIntl = new Intl.DateTimeFormat('en-US', { timeStyle: 'short', timeZone: 'UTC' });
+    for (let ms = 0; ms < DAY_MS; ms += 60_000) {
+        const time = new Date(ms).toISOString().slice(11, 16);
+        expect([timeText(time, false), timeText(time, true)]).toEqual([
+            plain(byIntl.format(ms)),
+            time,
+        ]);
+    }
 });

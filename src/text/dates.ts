@@ -1,56 +1,67 @@
-import { dateOfDay, isoDateOf, MS_PER_MINUTE, weekdayOf } from '@/calendar/days';
-import { localDayOf, localFieldsOf, UTC } from '@/calendar/localTime';
-import type { CalendarMonth, EpochDay, Zone } from '@/types/calendar';
-import { monthName, weekdayName } from './dateNames';
+import { dateOfDay, dayOfDate } from '@/calendar/days';
+import { localDayOf, localFieldsOf, nearestMinuteOf, UTC } from '@/calendar/localTime';
+import type { CalendarMonth, EpochDay, LocalClock } from '@/types/calendar';
+import { dateFormat } from './dateFormats';
+
+const MONTH_AND_YEAR = dateFormat({ month: 'long', year: 'numeric' });
+const DAY = { day: 'numeric', month: 'short' } as const;
+const NEAR_DAY = dateFormat({ ...DAY, weekday: 'short' });
+const FAR_DAY = dateFormat({ ...DAY, weekday: 'short', year: 'numeric' });
+
+/** "Friday 22 January 2027" */
+export const spokenDayText = dateFormat({
+    ...DAY,
+    weekday: 'long',
+    month: 'long',
+    year: 'numeric',
+});
+
+/** From "Fri 22 January 2027" down to "22 Jan". */
+export const DAY_TITLES = [
+    dateFormat({ ...DAY, weekday: 'short', month: 'long', year: 'numeric' }),
+    FAR_DAY,
+    dateFormat({ ...DAY, year: 'numeric' }),
+    dateFormat(DAY),
+];
 
 /** "January 2027" */
 export function monthText({ year, month }: CalendarMonth): string {
-    return `${monthName(month - 1, 'long')} ${year}`;
+    return MONTH_AND_YEAR(dayOfDate(year, month, 1));
 }
 
-interface DayStyle {
-    weekday: 'long' | 'short';
-    month: 'long' | 'short';
-    /** Leave the year out when it is the same as this day's. */
-    relativeTo?: EpochDay;
+/**
+ * Days such as "Fri 22 Jan", joined by a dash and ready to stand in an English sentence. Each has
+ * its year unless that is `knownYear`.
+ */
+export function nearbyDaysText(days: EpochDay[], knownYear: number): string {
+    const text = days
+        .map((day) => (dateOfDay(day).year === knownYear ? NEAR_DAY : FAR_DAY)(day))
+        .join(' – ');
+    // Unless it is set apart, a right-to-left date draws the words around it out of order.
+    return /[\u0590-\u08FF]/.test(text) ? `\u200E\u2067${text}\u2069` : text;
 }
 
-/** From "Friday 22 January 2027" down to "Fri 22 Jan". */
-export function dayText(epochDay: EpochDay, style: DayStyle): string {
-    const { year, month, day } = dateOfDay(epochDay);
-    const weekday = weekdayName(weekdayOf(epochDay), style.weekday);
-    const name = monthName(month - 1, style.month);
-    // Japanese, Lithuanian and others number their months, and write the year first.
-    if (/\d/.test(name)) {
-        return `${weekday} ${isoDateOf(epochDay)}`;
-    }
-    const text = `${weekday} ${day} ${name}`;
-    const isYearKnown = style.relativeTo !== undefined && dateOfDay(style.relativeTo).year === year;
-    return isYearKnown ? text : `${text} ${year}`;
-}
-
-export function spokenDayText(day: EpochDay): string {
-    return dayText(day, { weekday: 'long', month: 'long' });
-}
-
-export function nearbyDayText(day: EpochDay, relativeTo: EpochDay): string {
-    return dayText(day, { weekday: 'short', month: 'short', relativeTo });
-}
-
-/** Dropping the seconds of the result rounds to the nearest minute, in any zone. */
-function halfMinuteAfter(instantUtc: string): Date {
-    return new Date(Date.parse(instantUtc) + MS_PER_MINUTE / 2);
+/** HH:mm as "19:17" or "7:17 PM". */
+export function timeText(time: string, uses24Hours: boolean): string {
+    const hour = Number(time.slice(0, 2));
+    return uses24Hours ? time : `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** "2027-01-22 12:18 UTC" */
 export function utcText(instantUtc: string): string {
-    const { date, time } = localFieldsOf(halfMinuteAfter(instantUtc), UTC);
+    const { date, time } = localFieldsOf(nearestMinuteOf(instantUtc), UTC);
     return `${date} ${time} UTC`;
 }
 
-/** "13:18 your time, Fri 22 Jan". The date comes last so that right-to-left names keep order. */
-export function localTimeText(instantUtc: string, zone: Zone, relativeTo: EpochDay): string {
-    const instant = halfMinuteAfter(instantUtc);
-    const date = nearbyDayText(localDayOf(instant, zone), relativeTo);
-    return `${localFieldsOf(instant, zone).time} your time, ${date}`;
+/** "Fri 22 Jan" and "13:18", as the device's clock has them. */
+export function localMomentText(
+    instantUtc: string,
+    { zone, uses24Hours }: LocalClock,
+    knownYear: number,
+): { date: string; time: string } {
+    const instant = nearestMinuteOf(instantUtc);
+    return {
+        date: nearbyDaysText([localDayOf(instant, zone)], knownYear),
+        time: timeText(localFieldsOf(instant, zone).time, uses24Hours),
+    };
 }

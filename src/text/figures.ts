@@ -1,21 +1,15 @@
 import { discShapeOf } from '@/almanac/discShape';
-import type { DayFigures, TideDay } from '@/types/calendar';
-import type { Hemisphere } from '@/types/moon';
-import { dayText, spokenDayText } from './dates';
+import type { Hemisphere, TideBand } from '@/types/moon';
 
 export function ageText(ageDays: number): string {
     return `Age ${ageDays.toFixed(1)} days`;
 }
 
-/** Has the words of the strip in their visible order, so that voice control can pick a day. */
-export function spokenTideText({ day, coefficient, band }: TideDay): string {
-    return `Coefficient ${coefficient}, ${dayText(day, { weekday: 'short', month: 'long' })}, ${band}`;
-}
-
-export function spokenDaySummary({ day, moon, trend }: DayFigures): string {
-    const lit = `${moon.phaseName}, ${moon.illuminationPct}% lit`;
-    return `${spokenDayText(day)}. ${lit}. Tidal coefficient ${moon.coefficient}, ${moon.band}, ${trend}.`;
-}
+export const BAND_MEANINGS: Record<TideBand, string> = {
+    Neap: 'Small rise and fall',
+    Moderate: 'Medium rise and fall',
+    Spring: 'Large rise and fall',
+};
 
 /** Describes only the shape, so that it does not give away a quiz answer. */
 export function spokenDiscText(phaseAngleDeg: number, hemisphere: Hemisphere): string {

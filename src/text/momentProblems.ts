@@ -1,5 +1,6 @@
 import { FIRST_DAY, isoDateOf, LAST_DAY } from '@/calendar/days';
 import type { MomentProblem } from '@/calendar/futureMoment';
+import { timeText } from './dates';
 
 export const MOMENT_PROBLEM_TEXT: Record<MomentProblem, string> = {
     incompleteDate: 'Enter a complete, valid date',
@@ -10,6 +11,10 @@ export const MOMENT_PROBLEM_TEXT: Record<MomentProblem, string> = {
     clockTooLate: `Predictions end on ${isoDateOf(LAST_DAY)}. Check this device's clock`,
 };
 
-export function skippedTimeText(skippedTime: string, shownTime: string): string {
-    return `The clock skips ${skippedTime} that day, so this is ${shownTime}`;
+export function skippedTimeText(skipped: string, shown: string, uses24Hours: boolean): string {
+    // Two-digit hours, as in the field above it.
+    const [from, to] = [skipped, shown].map((time) =>
+        timeText(time, uses24Hours).replace(/^\d:/, '0$&'),
+    );
+    return `The clock skips ${from} that day, so this is ${to}`;
 }

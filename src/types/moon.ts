@@ -10,8 +10,6 @@ export type PhaseName =
 
 export type TideBand = 'Neap' | 'Moderate' | 'Spring';
 
-export type TideTrend = 'Building' | 'Peak' | 'Easing' | 'Low';
-
 export type Hemisphere = 'Northern' | 'Southern';
 
 export interface MoonState {
@@ -31,4 +29,12 @@ export type PhaseEventKind = 'New' | 'FirstQuarter' | 'Full' | 'LastQuarter';
 export interface PhaseEvent {
     kind: PhaseEventKind;
     instantUtc: string;
+}
+
+export interface SpringTide {
+    /** The day whose coefficient is highest at 12:00 UTC, as YYYY-MM-DD. */
+    peakDate: string;
+    coefficient: number;
+    /** The coefficient's crest plus 36 hours. */
+    biggestUtc: string;
 }

@@ -2,6 +2,9 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/tokens';
 
 export const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    link: { color: colors.accentText },
+
     pager: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     pill: {
         flex: 1,
@@ -12,56 +15,19 @@ export const styles = StyleSheet.create({
     },
     pagerTitle: { flex: 1, borderRadius: radii.field },
 
-    event: { gap: 2 },
-    localTime: { textAlign: 'right' },
+    notes: { flexDirection: 'row', minHeight: spacing.edge },
+    noteLines: { fontSize: 13, lineHeight: 17 },
+    strut: { width: 0, opacity: 0 },
+    // The target is a thumb high, though the line takes less room.
+    hemisphere: { justifyContent: 'center', marginVertical: -spacing.gap },
 
-    // It takes some of the card's padding to keep each day a thumb wide, and wraps under large text.
-    strip: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'center',
-        marginHorizontal: -spacing.gap,
-    },
+    list: { gap: 0, paddingBottom: 0 },
+    springs: { marginBottom: -spacing.gap },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+    tappableRow: { paddingVertical: 6 },
+    divided: { borderTopWidth: 1, borderTopColor: colors.divider },
+    strongest: { paddingVertical: 1 },
 
-    day: {
-        minWidth: '14.25%',
-        alignItems: 'center',
-        gap: 2,
-        paddingVertical: spacing.tight,
-        paddingHorizontal: 3,
-        borderRadius: radii.field,
-    },
-    wideDay: { minWidth: '24.9%' },
-    chosenDay: { backgroundColor: colors.raised },
-    bar: { width: 24, borderRadius: 4, backgroundColor: colors.accentMuted },
-    chosenBar: { backgroundColor: colors.accent },
-    hollowBar: {
-        borderWidth: 1,
-        borderColor: colors.secondaryText,
-        backgroundColor: 'transparent',
-    },
-    date: { textAlign: 'center' },
-    chosenText: { fontWeight: 'bold', color: colors.text },
-
-    peak: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        marginBottom: -spacing.gap,
-        paddingVertical: spacing.tight,
-        borderTopWidth: 1,
-        borderTopColor: colors.divider,
-    },
-
-    foldOut: { borderRadius: radii.card, backgroundColor: colors.card },
-    foldOutTitle: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'space-between',
-        paddingVertical: spacing.gap,
-        paddingHorizontal: spacing.edge,
-        borderRadius: radii.card,
-    },
-    paragraphs: { gap: spacing.gap, padding: spacing.edge, paddingTop: 0 },
-    paragraph: { lineHeight: 19, color: colors.text },
+    explanation: { gap: 0, paddingVertical: 0 },
+    paragraph: { marginBottom: spacing.gap, lineHeight: 19, color: colors.text },
 });

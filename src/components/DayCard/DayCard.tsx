@@ -1,95 +1,114 @@
-import { type ReactElement, useRef } from 'react';
-import { type ScrollView, Text, View } from 'react-native';
-import { dayFiguresFor } from '@/almanac/dayFigures';
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { dayMoonOf } from '@/almanac/dayMoon';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
+import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import Sheet from '@/components/Sheet/Sheet';
 import TideSummary from '@/components/TideSummary/TideSummary';
 import { moveFocusTo } from '@/services/focus';
 import { spokenDayText } from '@/text/dates';
-import { spokenDaySummary } from '@/text/figures';
-import { layout, typography } from '@/tokens';
-import type { EpochDay, Zone } from '@/types/calendar';
+import { moonNotes, spokenDaySummary } from '@/text/dayCard';
+import { layout } from '@/tokens';
+import type { EpochDay, LocalClock } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
-import DayEvent from './DayEvent';
 import DayPager from './DayPager';
 import Deferred from './Deferred';
-import { EXPLANATION } from './explanation';
-import FoldOut from './FoldOut';
-import NextPeak from './NextPeak';
+import Explanation from './Explanation';
+import HemisphereLink from './HemisphereLink';
+import MoonNotes from './MoonNotes';
+import PhaseList from './PhaseList';
+import SpringTideList from './SpringTideList';
 import TideStrip from './TideStrip';
+import { useCardScroll } from './useCardScroll';
 
 interface DayCardProps {
     day: EpochDay;
-    zone: Zone;
+    clock: LocalClock;
     hemisphere: Hemisphere;
     isOpen: boolean;
     onChoose: (day: EpochDay) => void;
     onStep: (step: number) => void;
+    onChangeLatitude: () => void;
     onClose: () => void;
     onHidden: () => void;
 }
 
-/** Shows the whole card with its explanation folded. */
-const CARD_HEIGHT = 690;
+/** Shows the whole card with its lists folded. */
+const CARD_HEIGHT = 920;
 
 export default function DayCard({
     day,
-    zone,
+    clock,
     hemisphere,
+    isOpen,
     onChoose,
     onStep,
+    onChangeLatitude,
     onClose,
-    ...sheet
+    onHidden,
 }: DayCardProps): ReactElement {
     const titleRef = useRef<View>(null);
-    const scrollRef = useRef<ScrollView>(null);
-    const figures = dayFiguresFor(day);
+    const { scrollRef, onScroll, onMoonLayout, showFigures, holdStrip } = useCardScroll();
+    const [jumpCount, setJumpCount] = useState(0);
+    const dayMoon = dayMoonOf(day);
+
+    function chooseOnStrip(other: EpochDay): void {
+        onChoose(other);
+        holdStrip();
+    }
+
+    function step(by: number): void {
+        onStep(by);
+        showFigures();
+    }
+
+    /** The row that was tapped is about to go, and something else will be under the finger. */
+    function jumpTo(other: EpochDay): void {
+        onChoose(other);
+        showFigures();
+        moveFocusTo(titleRef);
+        setJumpCount((count) => count + 1);
+    }
+
     return (
         <Sheet
-            {...sheet}
             testID="day-card"
             label={`Moon and tide on ${spokenDayText(day)}`}
+            isOpen={isOpen}
             scrollRef={scrollRef}
             preferredHeight={CARD_HEIGHT}
             onShow={() => moveFocusTo(titleRef)}
             onRequestClose={onClose}
-            onSwipe={onStep}
+            onHidden={onHidden}
+            onSwipe={step}
+            onScroll={onScroll}
             header={
                 <>
-                    <DayPager day={day} titleRef={titleRef} onStep={onStep} onClose={onClose} />
-                    <ChangeAnnouncer message={spokenDaySummary(figures)} />
+                    <DayPager day={day} titleRef={titleRef} onStep={step} onClose={onClose} />
+                    <ChangeAnnouncer message={spokenDaySummary(day, dayMoon.moon)} />
                 </>
             }
         >
-            <MoonSummary
-                testID="day-card"
-                moon={figures.moon}
-                hemisphere={hemisphere}
-                notes={[
-                    `True position: ${figures.truePercent.toFixed(1)}% lit`,
-                    `${hemisphere} Hemisphere view`,
-                ]}
-            />
-            <DayEvent figures={figures} zone={zone} />
+            <View testID="day-card-moon" onLayout={onMoonLayout}>
+                <MoonSummary testID="day-card" moon={dayMoon.moon} hemisphere={hemisphere}>
+                    <MoonNotes notes={moonNotes(day, dayMoon, clock)} />
+                    <HemisphereLink hemisphere={hemisphere} onPress={onChangeLatitude} />
+                </MoonSummary>
+            </View>
             <View style={layout.card}>
-                <TideSummary testID="day-card" moon={figures.moon} trend={figures.trend} />
+                <TideSummary testID="day-card" moon={dayMoon.moon} />
                 {/* Still below the screen's edge when the sheet starts to slide in. */}
                 <Deferred>
-                    <TideStrip week={figures.week} chosenDay={day} onChoose={onChoose} />
-                    <Text style={typography.note}>
-                        Real tides usually follow these figures 1–2 days later
-                    </Text>
-                    <NextPeak peak={figures.nextPeak} chosenDay={day} onChoose={onChoose} />
+                    <TideStrip day={day} zone={clock.zone} onChoose={chooseOnStrip} />
+                    <SpringTideList day={day} zone={clock.zone} onChoose={jumpTo} />
                 </Deferred>
             </View>
             <Deferred>
-                <FoldOut
-                    title="How this is worked out"
-                    paragraphs={EXPLANATION}
-                    scrollRef={scrollRef}
-                />
+                <PhaseList day={day} clock={clock} hemisphere={hemisphere} onChoose={jumpTo} />
+                <Explanation skyPercent={dayMoon.skyPercent} scrollRef={scrollRef} />
             </Deferred>
+            {jumpCount > 0 && <DoubleTapGuard key={jumpCount} />}
         </Sheet>
     );
 }

@@ -1,9 +1,11 @@
 import { type ReactElement, type RefObject, useEffect } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
+import { Text, View } from 'react-native';
 import { isDayInRange } from '@/calendar/days';
 import RoundButton from '@/components/Button/RoundButton';
+import { useTextRoom } from '@/hooks/useTextRoom';
 import { moveFocusTo } from '@/services/focus';
-import { dayText, spokenDayText } from '@/text/dates';
+import { DAY_TITLES, spokenDayText } from '@/text/dates';
+import { firstThatFits } from '@/text/fitting';
 import { layout, typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
 import { styles } from './DayCard.styles';
@@ -17,12 +19,8 @@ interface DayPagerProps {
 
 const MOMENT = 'Figures for 12:00 UTC';
 
-/** Below this a long month's name would wrap on some days and not on others. */
-const LONG_MONTH_MIN_WIDTH = 360;
-
 export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerProps): ReactElement {
-    const { width, fontScale } = useWindowDimensions();
-    const month = width / fontScale < LONG_MONTH_MIN_WIDTH ? 'short' : 'long';
+    const [room, gauge] = useTextRoom();
     const hasPrevious = isDayInRange(day - 1);
     const hasNext = isDayInRange(day + 1);
 
@@ -37,6 +35,7 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
         <View style={styles.pager}>
             <View style={styles.pill}>
                 <RoundButton
+                    quiet
                     icon="chevron-back"
                     label="Previous day"
                     disabled={!hasPrevious}
@@ -51,18 +50,29 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
                     tabIndex={-1}
                     style={styles.pagerTitle}
                 >
+                    {gauge}
                     <Text
                         testID="day-card-date"
+                        numberOfLines={1}
                         maxFontSizeMultiplier={2}
                         style={[typography.strong, layout.centredText]}
                     >
-                        {dayText(day, { weekday: 'short', month })}
+                        {firstThatFits(
+                            DAY_TITLES.map((title) => title(day)),
+                            room,
+                            typography.strong.fontSize,
+                        )}
                     </Text>
-                    <Text maxFontSizeMultiplier={2} style={[typography.small, layout.centredText]}>
-                        {MOMENT}
+                    <Text
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={2}
+                        style={[typography.small, layout.centredText]}
+                    >
+                        {firstThatFits([MOMENT, '12:00 UTC'], room, typography.small.fontSize)}
                     </Text>
                 </View>
                 <RoundButton
+                    quiet
                     icon="chevron-forward"
                     label="Next day"
                     disabled={!hasNext}

@@ -1,20 +1,21 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { tideWeekAround } from '@/almanac/dayTides';
 import { useIsCrowded } from '@/hooks/useIsCrowded';
-import type { EpochDay, TideDay } from '@/types/calendar';
-import { styles } from './DayCard.styles';
+import type { EpochDay, Zone } from '@/types/calendar';
+import { styles } from './TideStrip.styles';
 import TideStripDay from './TideStripDay';
 
 interface TideStripProps {
-    week: TideDay[];
-    chosenDay: EpochDay;
+    day: EpochDay;
+    zone: Zone;
     onChoose: (day: EpochDay) => void;
 }
 
 /** For seven days on one row. */
-const NEEDED_WIDTH = 220;
+const NEEDED_WIDTH = 230;
 
-export default function TideStrip({ week, chosenDay, onChoose }: TideStripProps): ReactElement {
+export default function TideStrip({ day, zone, onChoose }: TideStripProps): ReactElement {
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     return (
         <View
@@ -24,12 +25,12 @@ export default function TideStrip({ week, chosenDay, onChoose }: TideStripProps)
             style={styles.strip}
         >
             {gauge}
-            {week.map((tide) => (
+            {tideWeekAround(day, zone).map((tide) => (
                 <TideStripDay
                     key={tide.day}
                     {...tide}
                     isWide={isCrowded}
-                    isChosen={tide.day === chosenDay}
+                    isChosen={tide.day === day}
                     onChoose={onChoose}
                 />
             ))}

@@ -1,13 +1,13 @@
 import { type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { shareOfScale } from '@/almanac/tide';
-import { dateOfDay, weekdayOf } from '@/calendar/days';
+import { isDayInRange } from '@/calendar/days';
 import Tappable from '@/components/Button/Tappable';
-import { columnWeekdayName } from '@/text/dateNames';
-import { spokenTideText } from '@/text/figures';
+import { spokenTideText, stripDayText } from '@/text/dayCard';
 import { typography } from '@/tokens';
-import type { EpochDay, TideDay } from '@/types/calendar';
-import { styles } from './DayCard.styles';
+import type { EpochDay } from '@/types/calendar';
+import type { TideDay } from '@/types/dayCard';
+import { styles } from './TideStrip.styles';
 
 interface TideStripDayProps extends TideDay {
     isChosen: boolean;
@@ -23,17 +23,28 @@ export default function TideStripDay({
     isChosen,
     isWide,
     onChoose,
-    ...tide
+    day,
+    coefficient,
+    band,
+    isBiggest,
 }: TideStripDayProps): ReactElement {
-    const { day, coefficient, inRange } = tide;
+    const inRange = isDayInRange(day);
     const height = SHORTEST_BAR + (TALLEST_BAR - SHORTEST_BAR) * shareOfScale(coefficient);
     const emphasis = isChosen && styles.chosenText;
     return (
         <Tappable
-            aria-label={spokenTideText(tide) + (isChosen ? ', selected' : '')}
+            aria-label={
+                spokenTideText({ day, coefficient, band, isBiggest }) +
+                (isChosen ? ', selected' : '')
+            }
             disabled={!inRange}
             onPress={() => onChoose(day)}
-            style={[styles.day, isWide && styles.wideDay, isChosen && styles.chosenDay]}
+            style={[
+                styles.day,
+                !isBiggest && styles.unmarkedDay,
+                isWide && styles.wideDay,
+                isChosen && styles.chosenDay,
+            ]}
         >
             <Text style={[typography.note, { marginTop: TALLEST_BAR - height }, emphasis]}>
                 {coefficient}
@@ -46,9 +57,8 @@ export default function TideStripDay({
                     !inRange && styles.hollowBar,
                 ]}
             />
-            <Text style={[typography.small, styles.date, emphasis]}>
-                {`${columnWeekdayName(weekdayOf(day))}\n${dateOfDay(day).day}`}
-            </Text>
+            <Text style={[typography.small, styles.date, emphasis]}>{stripDayText(day)}</Text>
+            {isBiggest && <View testID="biggest-mark" style={[styles.mark, styles.underDay]} />}
         </Tappable>
     );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { type GestureResponderEvent, Pressable } from 'react-native';
 import { styles } from './ModalLayer.styles';
 
 interface BackdropProps {
-    onPress: () => void;
+    onPress: (tap: GestureResponderEvent) => void;
 }
 
 // With any tab index at all, even −1, the browser dialog's focus trap would stop here.

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, type ViewProps, type ViewStyle } from 'react-native';
+import { Modal, Platform, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import { layout } from '@/tokens';
@@ -12,8 +12,8 @@ interface ModalLayerProps {
     onRequestClose: () => void;
     onShow?: () => void;
     onHidden?: () => void;
-    /** Where the buttons that close it are, if a tap anywhere else may follow at once. */
-    closingArea?: ViewStyle;
+    /** Where the tap that closed it was, if a tap anywhere else may follow at once. */
+    closingArea?: StyleProp<ViewStyle>;
     children: ReactNode;
 }
 

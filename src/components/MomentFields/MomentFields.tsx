@@ -29,7 +29,7 @@ export default function MomentFields({
     const [typed, setTyped] = useState<LocalFields | null>(null);
     const message = problem
         ? MOMENT_PROBLEM_TEXT[problem]
-        : skippedTime && skippedTimeText(skippedTime, fields.time);
+        : skippedTime && skippedTimeText(skippedTime, fields.time, reading.uses24Hours);
     useAnnouncement(message);
 
     function choose(part: keyof LocalFields, text: string): void {

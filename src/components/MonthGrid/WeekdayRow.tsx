@@ -1,7 +1,7 @@
 import { type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { useIsCrowded } from '@/hooks/useIsCrowded';
-import { columnWeekdayName, weekdayName, WEEKDAYS } from '@/text/dateNames';
+import { weekdayHeadings } from '@/text/weekdays';
 import { typography } from '@/tokens';
 import { styles } from './MonthGrid.styles';
 
@@ -14,9 +14,9 @@ export default function WeekdayRow(): ReactElement {
     return (
         <View aria-hidden testID="weekdays" style={styles.weekdays}>
             {gauge}
-            {WEEKDAYS.map((weekday) => (
+            {weekdayHeadings()[isCrowded ? 'initials' : 'usual'].map((name, weekday) => (
                 <Text key={weekday} style={[typography.note, styles.weekday]}>
-                    {isCrowded ? weekdayName(weekday, 'narrow') : columnWeekdayName(weekday)}
+                    {name}
                 </Text>
             ))}
         </View>

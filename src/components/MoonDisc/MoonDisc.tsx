@@ -3,16 +3,23 @@ import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import { discShapeOf } from '@/almanac/discShape';
 import { colors } from '@/tokens';
 import type { Hemisphere } from '@/types/moon';
+import Seas from './Seas';
 
 export interface MoonDiscProps {
     phaseAngleDeg: number;
     hemisphere: Hemisphere;
     size: number;
+    withSeas?: boolean;
 }
 
 const RIM_WIDTH = 1;
 
-export default function MoonDisc({ phaseAngleDeg, hemisphere, size }: MoonDiscProps): ReactElement {
+export default function MoonDisc({
+    phaseAngleDeg,
+    hemisphere,
+    size,
+    withSeas,
+}: MoonDiscProps): ReactElement {
     const { litSide, terminatorWidth, gibbous } = discShapeOf(phaseAngleDeg, hemisphere);
     const r = size / 2;
     const sweep = litSide === 'right' ? 1 : 0;
@@ -28,6 +35,7 @@ export default function MoonDisc({ phaseAngleDeg, hemisphere, size }: MoonDiscPr
                 ry={r}
                 fill={gibbous ? colors.moonLit : colors.moonDark}
             />
+            {withSeas && <Seas hemisphere={hemisphere} size={size} />}
             {/* Keeps a new moon visible. Being the lit colour, it takes nothing from a crescent. */}
             <Circle
                 cx={r}

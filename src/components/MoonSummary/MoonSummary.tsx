@@ -1,58 +1,66 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import SpokenDisc from '@/components/MoonDisc/SpokenDisc';
+import { useIsCrowded } from '@/hooks/useIsCrowded';
 import { clamp } from '@/maths';
-import { layout, typography } from '@/tokens';
+import { layout, spacing, typography } from '@/tokens';
 import type { Hemisphere, MoonState } from '@/types/moon';
 import { styles } from './MoonSummary.styles';
 
 interface MoonSummaryProps {
     moon: MoonState;
     hemisphere: Hemisphere;
-    /** Small lines under the percent. */
-    notes: string[];
     /** Puts a larger disc above the facts instead of beside them. */
     stacked?: boolean;
     testID: string;
+    /** Further facts, under the percent. */
+    children: ReactNode;
 }
 
 /** What the facts and the margins need of the window's width, beside the disc. */
 const WIDTH_BESIDE_DISC = 232;
 
+/** For the longest name on one line. */
+const NAME_WIDTH = 155;
+
 export default function MoonSummary({
     moon,
     hemisphere,
-    notes,
     stacked = false,
     testID,
+    children,
 }: MoonSummaryProps): ReactElement {
     const { width, height } = useWindowDimensions();
-    const discSize = stacked
-        ? clamp(height * 0.22, 130, 260)
-        : clamp(width - WIDTH_BESIDE_DISC, 88, 140);
-    const alignment = stacked && layout.centredText;
+    const [isCrowded, gauge] = useIsCrowded(NAME_WIDTH);
+    const discSize = Math.round(
+        stacked ? clamp(height * 0.22, 130, 260) : clamp(width - WIDTH_BESIDE_DISC, 88, 150),
+    );
+    const isBeside = !stacked && !isCrowded;
     return (
-        <View style={stacked ? styles.stacked : styles.beside}>
-            <SpokenDisc
-                phaseAngleDeg={moon.phaseAngleDeg}
-                hemisphere={hemisphere}
-                size={Math.round(discSize)}
-            />
-            <View style={styles.facts}>
-                <Text testID={`${testID}-name`} style={[typography.title, alignment]}>
+        <View style={isBeside ? styles.beside : styles.stacked}>
+            <View style={[styles.besideDisc, { left: discSize + spacing.edge }]}>{gauge}</View>
+            <View style={stacked ? styles.centred : styles.disc}>
+                <SpokenDisc
+                    withSeas
+                    phaseAngleDeg={moon.phaseAngleDeg}
+                    hemisphere={hemisphere}
+                    size={discSize}
+                />
+            </View>
+            <View style={[isBeside && styles.fill, stacked && styles.centred]}>
+                <Text
+                    testID={`${testID}-name`}
+                    style={[typography.title, stacked && layout.centredText]}
+                >
                     {moon.phaseName}
                 </Text>
-                <View accessible style={[styles.percent, stacked && styles.centredRow]}>
+                <View accessible style={styles.percent}>
                     <Text testID={`${testID}-percent`} style={typography.figure}>
                         {`${moon.illuminationPct}%`}
                     </Text>
                     <Text style={typography.body}> lit</Text>
                 </View>
-                {notes.map((note, line) => (
-                    <Text key={line} style={[typography.note, alignment]}>
-                        {note}
-                    </Text>
-                ))}
+                {children}
             </View>
         </View>
     );

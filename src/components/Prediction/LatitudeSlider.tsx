@@ -11,6 +11,7 @@ import { styles } from './Prediction.styles';
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export default function LatitudeSlider({
+    ref,
     value,
     draft,
     onDrag,
@@ -27,6 +28,7 @@ export default function LatitudeSlider({
     return (
         // VoiceOver cannot adjust the library's own view, so screen readers get this one instead.
         <View
+            ref={ref}
             accessible
             accessibilityRole="adjustable"
             aria-label="Latitude"

@@ -1,4 +1,9 @@
+import type { Ref } from 'react';
+import type { View } from 'react-native';
+
 export interface LatitudeSliderProps {
+    /** What takes the focus. */
+    ref: Ref<View>;
     /** The saved latitude. */
     value: number;
     /** Where the thumb is during a drag, and otherwise null. */

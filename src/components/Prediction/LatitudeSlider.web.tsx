@@ -1,4 +1,11 @@
-import { type CSSProperties, type ReactElement, useEffect, useRef } from 'react';
+import {
+    type CSSProperties,
+    type ReactElement,
+    useEffect,
+    useImperativeHandle,
+    useRef,
+} from 'react';
+import type { View } from 'react-native';
 import { LATITUDE_LIMIT_DEG } from '@/almanac/latitude';
 import { latitudeText } from '@/text/latitude';
 import { colors, sizes } from '@/tokens';
@@ -13,12 +20,15 @@ const SLIDER: CSSProperties = {
 
 /** The library's web slider takes no arrow keys and tells a screen reader no value. */
 export default function LatitudeSlider({
+    ref,
     value,
     draft,
     onDrag,
     onCommit,
 }: LatitudeSliderProps): ReactElement {
     const inputRef = useRef<HTMLInputElement>(null);
+    // In a browser a View is its element.
+    useImperativeHandle(ref, () => inputRef.current as unknown as View);
     // A touch on the track moves the thumb at once, before the browser knows that it is a scroll.
     const isCancelled = useRef(false);
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 import { Text, View } from 'react-native';
 import { saveLatitude, useSettings } from '@/stores/settings';
 import { latitudeText } from '@/text/latitude';
@@ -8,10 +8,11 @@ import PredictionCard from './PredictionCard';
 
 interface PredictionProps {
     instant: Date;
+    sliderRef: Ref<View>;
 }
 
 /** The slider and the card that follows it. A drag renders these two and nothing else. */
-export default function Prediction({ instant }: PredictionProps): ReactElement {
+export default function Prediction({ instant, sliderRef }: PredictionProps): ReactElement {
     const saved = useSettings(({ settings }) => settings.latitudeDeg);
     const [draft, setDraft] = useState<number | null>(null);
 
@@ -30,7 +31,13 @@ export default function Prediction({ instant }: PredictionProps): ReactElement {
                     <Text style={typography.note}>Latitude</Text>
                     <Text style={typography.strong}>{latitudeText(draft ?? saved)}</Text>
                 </View>
-                <LatitudeSlider value={saved} draft={draft} onDrag={setDraft} onCommit={commit} />
+                <LatitudeSlider
+                    ref={sliderRef}
+                    value={saved}
+                    draft={draft}
+                    onDrag={setDraft}
+                    onCommit={commit}
+                />
             </View>
             <PredictionCard instant={instant} latitudeDeg={draft ?? saved} />
         </>

@@ -25,12 +25,9 @@ export default function PredictionCard({
                 testID="prediction-utc"
                 style={typography.note}
             >{`Figures for ${utcText(moon.instantUtc)}`}</Text>
-            <MoonSummary
-                testID="prediction"
-                moon={moon}
-                hemisphere={hemisphereAt(latitudeDeg)}
-                notes={[ageText(moon.ageDays)]}
-            />
+            <MoonSummary testID="prediction" moon={moon} hemisphere={hemisphereAt(latitudeDeg)}>
+                <Text style={typography.note}>{ageText(moon.ageDays)}</Text>
+            </MoonSummary>
             <TideSummary testID="prediction" moon={moon} />
             <View>
                 <Text style={typography.body}>{latitudeContextAt(latitudeDeg)}</Text>

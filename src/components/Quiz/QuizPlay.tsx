@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { standardAngleOf } from '@/almanac/phaseNames';
 import PillButton from '@/components/Button/PillButton';
 import SpokenDisc from '@/components/MoonDisc/SpokenDisc';
 import Screen from '@/components/Screen/Screen';
 import { clamp } from '@/maths';
-import { ROUND_COUNT, standardAngleOf } from '@/quiz/rules';
+import { ROUND_COUNT } from '@/quiz/rules';
 import { answerRound, endReveal, leaveQuiz, startQuiz } from '@/stores/quiz';
 import { layout, typography } from '@/tokens';
 import type { QuizSession } from '@/types/quiz';

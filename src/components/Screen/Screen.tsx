@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, typography } from '@/tokens';
@@ -10,6 +10,7 @@ interface ScreenProps {
     actions?: ReactNode;
     /** With no control inside to move to, a keyboard needs to reach the scrolling area itself. */
     hasNoControls?: boolean;
+    scrollRef?: Ref<ScrollView>;
     children: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export default function Screen({
     title,
     actions,
     hasNoControls,
+    scrollRef,
     children,
 }: ScreenProps): ReactElement {
     const { top, left, right } = useSafeAreaInsets();
@@ -37,6 +39,7 @@ export default function Screen({
                 <View style={styles.actions}>{actions}</View>
             </View>
             <ScrollView
+                ref={scrollRef}
                 tabIndex={hasNoControls ? 0 : undefined}
                 contentContainerStyle={[layout.column, styles.content]}
             >

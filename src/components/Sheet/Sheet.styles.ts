@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: radii.pill,
         backgroundColor: colors.raised,
     },
+    aroundTap: { position: 'absolute', width: 60, height: 60, margin: -30 },
     closing: { pointerEvents: 'none' },
     header: { paddingHorizontal: spacing.edge, paddingBottom: spacing.gap },
     handle: {

@@ -1,7 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+    cancelAnimation,
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/ModalLayer/Backdrop';
@@ -14,6 +19,8 @@ export interface SheetPanelProps extends SheetGestureHandlers {
     isOpen: boolean;
     scrollRef: Ref<ScrollView>;
     height: number;
+    onScroll: (offset: number) => void;
+    onTapOutside: (tap: GestureResponderEvent) => void;
     onSlidOut: () => void;
     /** Stays in place while the children scroll. */
     header: ReactNode;
@@ -21,10 +28,15 @@ export interface SheetPanelProps extends SheetGestureHandlers {
     testID: string;
 }
 
+/** Taps are lost until the sheet has gone, so it leaves faster than it comes. */
+const CLOSE_MS = 130;
+
 export default function SheetPanel({
     isOpen,
     scrollRef,
     height,
+    onScroll,
+    onTapOutside,
     onSlidOut,
     header,
     children,
@@ -33,7 +45,7 @@ export default function SheetPanel({
     onSwipe,
 }: SheetPanelProps): ReactElement {
     const insets = useSafeAreaInsets();
-    const timing = useTiming();
+    const timing = useTiming(isOpen ? undefined : CLOSE_MS);
     const [isAtTop, setAtTop] = useState(true);
 
     // The slide and the finger each move a value of their own, so a drag cannot cancel a close.
@@ -43,6 +55,9 @@ export default function SheetPanel({
     useEffect(() => {
         if (isOpen) {
             pull.set(0);
+        } else {
+            // A spring back from a short drag would lift the sheet as it leaves.
+            cancelAnimation(pull);
         }
         presence.set(
             withTiming(isOpen ? 1 : 0, timing, (finished) => {
@@ -73,7 +88,7 @@ export default function SheetPanel({
             ]}
         >
             <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
-                <Backdrop onPress={onRequestClose} />
+                <Backdrop onPress={onTapOutside} />
             </Animated.View>
             <Animated.View
                 testID={testID}
@@ -100,9 +115,10 @@ export default function SheetPanel({
                                 bounces={false}
                                 overScrollMode="never"
                                 scrollEventThrottle={16}
-                                onScroll={({ nativeEvent }) =>
-                                    setAtTop(nativeEvent.contentOffset.y < 1)
-                                }
+                                onScroll={({ nativeEvent: { contentOffset } }) => {
+                                    setAtTop(contentOffset.y < 1);
+                                    onScroll(contentOffset.y);
+                                }}
                                 contentContainerStyle={styles.scrollsVertically}
                             >
                                 <View

@@ -1,22 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { colors, radii, spacing } from '@/tokens';
+import { colors, spacing } from '@/tokens';
 
 const THICKNESS = 8;
 
 export const styles = StyleSheet.create({
     summary: { gap: spacing.tight },
-    chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.tight },
-
-    chip: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: spacing.tight,
-        paddingVertical: spacing.tight,
-        paddingHorizontal: spacing.gap,
-        borderRadius: radii.pill,
-        backgroundColor: colors.accentTint,
-    },
-    chipText: { color: colors.text },
+    beside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+    band: { alignItems: 'flex-end', gap: 3 },
+    bandBelow: { alignItems: 'flex-start' },
 
     track: {
         height: THICKNESS,

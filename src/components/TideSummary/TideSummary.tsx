@@ -1,41 +1,43 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import type { IconName } from '@/components/Icon/Icon';
+import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { BAND_MEANINGS } from '@/text/figures';
 import { layout, typography } from '@/tokens';
-import type { MoonState, TideTrend } from '@/types/moon';
-import Chip from './Chip';
+import type { MoonState } from '@/types/moon';
 import CoefficientBar from './CoefficientBar';
 import { styles } from './TideSummary.styles';
 
 interface TideSummaryProps {
     moon: MoonState;
-    trend?: TideTrend;
     testID: string;
 }
 
-const TREND_ICONS: Partial<Record<TideTrend, IconName>> = {
-    Building: 'trending-up',
-    Easing: 'trending-down',
-};
+/** For the coefficient and the longest band, side by side. */
+const NEEDED_WIDTH = 235;
 
 /** The coefficient never appears without its caption, so they are one component. */
 export default function TideSummary({
     moon: { coefficient, band },
-    trend,
     testID,
 }: TideSummaryProps): ReactElement {
+    const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     return (
         <View style={styles.summary}>
-            <View>
-                <Text style={typography.note}>Tidal coefficient</Text>
-                <View style={layout.spread}>
+            {gauge}
+            <View style={!isCrowded && styles.beside}>
+                <View>
+                    <Text style={typography.note}>Tidal coefficient</Text>
                     <Text testID={`${testID}-coefficient`} style={typography.figure}>
                         {coefficient}
                     </Text>
-                    <View accessible testID={`${testID}-chips`} style={styles.chips}>
-                        <Chip text={band} />
-                        {trend && <Chip text={trend} icon={TREND_ICONS[trend]} />}
-                    </View>
+                </View>
+                <View
+                    accessible
+                    testID={`${testID}-band`}
+                    style={[styles.band, isCrowded && styles.bandBelow]}
+                >
+                    <Text style={[typography.note, layout.chip]}>{band}</Text>
+                    <Text style={typography.note}>{BAND_MEANINGS[band]}</Text>
                 </View>
             </View>
             <CoefficientBar coefficient={coefficient} band={band} />

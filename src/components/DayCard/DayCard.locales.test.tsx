@@ -1,0 +1,38 @@
+import { screen } from '@testing-library/react-native';
+import { plain } from '@test/cases';
+import { device } from '@test/device';
+import * as app from '@test/phone';
+
+// The app settles on its formatters once. This settles them afresh for each phone's locale.
+const mockFormats = new Map();
+jest.mock('@/text/dateFormats', () => ({
+    dateFormat: (fields) => (day) => mockFormats.get('current').dateFormat(fields)(day),
+}));
+
+async function launchOnHermes(locale: string, date: string) {
+    Object.assign(device, { locale, isHermes: true });
+    jest.isolateModules(() => mockFormats.set('current', jest.requireActual('@/text/dateFormats')));
+    await app.launchAtCard(date);
+}
+
+test.each(['fa-IR', 'ar-SA', 'th-TH', 'ar-EG'])('%s has Gregorian dates in 0–9', async (locale) => {
+    await launchOnHermes(locale, '2027-01-22');
+    expect(plain(app.textOfId('day-card-date'))).toBe('Fri 22 January 2027');
+    expect(app.rows('spring-tide')[0]).toMatch(/^Fri 22 Jan – Sun 24 Jan /);
+    expect(app.rows('phase-row')[0]).toMatch(/^Last Quarter Fri 29 Jan, 10:5\d$/);
+    expect(app.textOf(screen.root)).not.toMatch(/(?![0-9])\p{Nd}/u);
+});
+
+test.each([
+    ['pl-PL', '2019-12-24', '24 grudnia', 'grudzień 2019'],
+    ['ru-RU', '2024-06-09', '9 июня', 'июнь 2024'],
+    ['fi-FI', '2026-09-28', '28. syyskuuta', 'syyskuu 2026'],
+    ['cs-CZ', '2024-06-09', '9. června', 'červen 2024'],
+    ['ja-JP', '2027-01-22', '2027年1月22日', '2027年1月'],
+    ['en-US', '2027-01-22', 'January 22', 'January 2027'],
+])('in %s, %s has its own order and case', async (locale, date, day, month) => {
+    await launchOnHermes(locale, date);
+    expect(app.textOfId('day-card-date')).toContain(day);
+    expect(app.cell(date).props.accessibilityLabel).toContain(day);
+    expect(screen.getByText(new RegExp(`^${month}(\\s|$)`))).toBeOnTheScreen();
+});

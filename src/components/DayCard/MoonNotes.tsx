@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { typography } from '@/tokens';
+import { styles } from './DayCard.styles';
+
+interface MoonNotesProps {
+    notes: string[];
+}
+
+/** For the sky's percent on one line and the exact time on two. */
+const NEEDED_WIDTH = 175;
+
+const THREE_LINES = '\u00A0\n\u00A0\n\u00A0';
+
+/** Keeps room for both notes, so that nothing moves from day to day, unless room is short. */
+export default function MoonNotes({ notes }: MoonNotesProps): ReactElement {
+    const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
+    return (
+        <View style={styles.notes}>
+            {gauge}
+            {!isCrowded && (
+                <Text aria-hidden style={[styles.noteLines, styles.strut]}>
+                    {THREE_LINES}
+                </Text>
+            )}
+            <Text testID="day-card-notes" style={[typography.note, styles.noteLines, styles.fill]}>
+                {notes.join('\n')}
+            </Text>
+        </View>
+    );
+}

@@ -1,0 +1,32 @@
+import * as fc from 'fast-check';
+import { clock } from '@/services/clock';
+import { DAY_MS, epochDay } from './oracle';
+
+export const FIRST = epochDay('1900-01-01');
+export const LAST = epochDay('2100-12-31');
+
+export const noonMs = (day: number) => (day + 0.5) * DAY_MS;
+
+/** The local date by Date's own getters, which are sound in Node. */
+export function localDayByDate(ms: number) {
+    const date = new Date(ms);
+    return Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+}
+
+/** Tries a check on the cards of random days, in random zones. */
+export function holdsOnAnyCard(check: (day: number, zone: (ms: number) => number) => void) {
+    const anyZone = fc.constantFrom(...Intl.supportedValuesOf('timeZone'));
+    fc.assert(
+        fc.property(fc.integer({ min: FIRST, max: LAST }), anyZone, (day, zone) => {
+            setTimeZone(zone);
+            check(day, clock.zone());
+        }),
+        {
+            numRuns: 3000,
+            examples: [
+                [FIRST, 'Pacific/Pago_Pago'],
+                [LAST, 'Pacific/Kiritimati'],
+            ],
+        },
+    );
+}
