@@ -145,9 +145,7 @@ function layoutFaults(page: Page) {
         }
         for (const target of shown('button, input, [role=tab]')) {
             const { width, height } = target.getBoundingClientRect();
-            // Seven days of 44 points do not fit inside the card on the narrowest phone.
-            const isExcused = innerWidth < 360 && target.closest('[data-testid=tide-strip]');
-            if (height < 43.9 || (width < 43.9 && !isExcused))
+            if (height < 43.9 || width < 43.9)
                 faults.push(`small: ${target.textContent} ${width}×${height}`);
         }
         return faults;

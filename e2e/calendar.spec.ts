@@ -148,7 +148,7 @@ for (const [locale, january] of [
         test.use({ locale });
         test(`${locale} has Gregorian January 2027 and the digits 0–9`, async ({ app, page }) => {
             await app.launchAtCard('2027-01-22');
-            await expect(app.heading).toHaveText(new RegExp(`^${january}\\D* 2027$`));
+            await expect(app.id('go-to-month')).toHaveText(new RegExp(`^${january}\\D* 2027$`));
             await expect(app.id('day-card-date')).toContainText(new RegExp(`22\\.? \\D+ 2027$`));
             await expect(app.cell('2027-01-22')).toHaveAccessibleName(
                 new RegExp(`22\\.? ${january}`),

@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
+import { byFormula } from '../test/oracle';
 import { expect, test } from './app';
-import { measureDisc } from './pixels';
+import { measureCellDisc, measureDisc } from './pixels';
 
 test.use({ deviceScaleFactor: 3 });
 
@@ -29,20 +30,22 @@ for (const latitudeDeg of [51, -34]) {
         }
     });
 
-    test(`at latitude ${latitudeDeg} the flat disc has no seam in any phase`, async ({ app }) => {
+    test(`at latitude ${latitudeDeg} each cell has its own day's flat disc, with no seam`, async ({
+        app,
+    }) => {
         await app.launch({ latitudeDeg });
         await app.goTo('Calendar');
         for (const cell of await app.cells().all()) {
-            const { litSide, across } = await measureDisc(cell);
+            const { litPercent, litSide, across } = await measureCellDisc(cell);
+            const date = (await cell.getAttribute('data-testid'))!.slice(4);
+            const { percent } = byFormula(Date.parse(`${date}T12:00Z`));
+            expect(Math.abs(litPercent - percent), `share on ${date}`).toBeLessThanOrEqual(3);
             // Inside the rim, brightness only ever rises towards the lit side. A seam would dip.
             const inside = across.slice(6, -6);
             const towardsLight = litSide === 'right' ? inside : inside.reverse();
             const dips = towardsLight.slice(1).map((level, x) => towardsLight[x] - level);
             // Blending can round by one level in 255.
-            expect(
-                Math.max(...dips),
-                `${await cell.getAttribute('data-testid')}`,
-            ).toBeLessThanOrEqual(1);
+            expect(Math.max(...dips), `seam on ${date}`).toBeLessThanOrEqual(1);
         }
     });
 
@@ -72,7 +75,7 @@ for (const latitudeDeg of [51, -34]) {
 test('a new moon shows by its rim, even in a cell', async ({ app }) => {
     await app.launch();
     await app.goTo('Calendar');
-    const { litPercent, across } = await measureDisc(app.cell('2027-01-08'));
+    const { litPercent, across } = await measureCellDisc(app.cell('2027-01-08'));
     expect(litPercent).toBeLessThan(1);
     const card = 0x36;
     expect(Math.max(...across.slice(0, 5))).toBeGreaterThan(card + 40);
@@ -84,7 +87,7 @@ test('the southern view is lit on the right at last quarter, in the cell and the
 }) => {
     await app.launch({ now: '2024-09-14T12:00Z', latitudeDeg: -34 });
     await app.goTo('Calendar');
-    expect((await measureDisc(app.cell('2024-09-24'))).litSide).toBe('right');
+    expect((await measureCellDisc(app.cell('2024-09-24'))).litSide).toBe('right');
     await app.openCard('2024-09-24');
     expect((await measureDisc(app.card)).litSide).toBe('right');
     await expect(app.id('day-card-name')).toHaveText('Last Quarter');

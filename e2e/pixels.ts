@@ -1,9 +1,43 @@
 import type { Locator } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-/** Looks at the disc inside `scope` as it is painted. */
+/** Looks at the first disc inside `scope` as it is painted. */
 export async function measureDisc(scope: Locator) {
-    const { width, height, data } = PNG.sync.read(await scope.locator('svg').first().screenshot());
+    return measure(await scope.locator('svg').first().screenshot());
+}
+
+/** The grid draws a month's discs together. This looks at the one that lies within a cell. */
+export async function measureCellDisc(cell: Locator) {
+    const clip = await cell.evaluate((element) => {
+        const svg = document.querySelector('[data-testid=month-discs] svg')!;
+        const [origin, edges] = [svg, element].map((each) => each.getBoundingClientRect());
+        return [
+            ...svg
+                .querySelector('path')!
+                .getAttribute('d')!
+                .matchAll(/M(\S+) ([^A]+)A(\S+)/g),
+        ]
+            .map((circle) => circle.map(Number))
+            .map(([, middle, top, radius]) => ({
+                x: origin.x + middle - radius,
+                y: origin.y + top,
+                width: 2 * radius,
+                height: 2 * radius,
+            }))
+            .find(
+                ({ x, y, width }) =>
+                    x > edges.left &&
+                    x + width < edges.right &&
+                    y > edges.top &&
+                    y + width < edges.bottom,
+            );
+    });
+    if (!clip) throw new Error('No disc lies within the cell');
+    return measure(await cell.page().screenshot({ clip }));
+}
+
+function measure(screenshot: Buffer) {
+    const { width, height, data } = PNG.sync.read(screenshot);
     const brightness = (x: number, y: number) =>
         data[4 * (Math.floor(y) * width + Math.floor(x)) + 1];
     const count = { left: 0, right: 0, all: 0 };

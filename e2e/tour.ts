@@ -6,6 +6,12 @@ export async function tour(app: App, look: (view: string) => Promise<unknown>) {
     await look('Today');
     await app.goTo('Calendar');
     await look('Calendar');
+    await app.id('go-to-month').click();
+    await app.field('Year').click();
+    await look('month picker');
+    await app.field('Year').fill('1850');
+    await look('month picker with an error');
+    await app.button('Close').click();
     await app.cells().last().click();
     await app.cardAtRest();
     await look('card');

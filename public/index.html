@@ -21,6 +21,14 @@
             #root {
                 display: flex;
             }
+            /* Every Tappable. */
+            :is(button:enabled, [role='tab']) {
+                cursor: pointer;
+                touch-action: manipulation;
+            }
+            :is(button:enabled, [role='tab']):active {
+                opacity: 0.7;
+            }
         </style>
     </head>
     <body>

@@ -17,6 +17,8 @@ test('icons and splash', async ({ app, page }) => {
         .getByRole('img')
         .locator('svg')
         .evaluate((element) => {
+            // An icon is too small for the seas.
+            element.querySelector('g')!.remove();
             element.setAttribute('viewBox', `0 0 ${element.clientWidth} ${element.clientHeight}`);
             return element.outerHTML;
         });

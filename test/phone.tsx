@@ -41,7 +41,7 @@ export const button = (name: string | RegExp) => screen.getByRole('button', { na
 export const press = (name: string | RegExp) => tap(button(name));
 
 export async function goTo(tab: string) {
-    await tap(screen.getByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name: tab }));
+    await tap(screen.getByLabelText(tab));
     await wait(50);
 }
 
@@ -62,10 +62,19 @@ export const cardDate = () =>
 export const discLabel = () => screen.getByRole('img').props['aria-label'];
 
 /** Read from the drawing itself: the sweep flag of the lit half's arc. */
-export function litSide(scope: Element) {
-    const [half] = scope.findAll((node) => typeof node.type === 'string' && Boolean(node.props.d));
-    return /A\S+ \S+ 0 0 1 /.test(half.props.d) ? 'right' : 'left';
+export function litSide(scope: Element, place = 0) {
+    const [, halves] = scope.findAll(
+        (node) => typeof node.type === 'string' && Boolean(node.props.d),
+    );
+    return { 1: 'right', 0: 'left' }[
+        /A\S+ \S+ 0 0 (\d) /.exec(halves.props.d.split('Z')[place])![1]
+    ];
 }
+
+export const cellLitSide = (date: string) =>
+    litSide(screen.getByTestId('month-discs'), Number(date.slice(8)) - 1);
+
+export const monthTitle = () => textOfId('go-to-month').trim();
 
 export const cell = (date: string) =>
     screen.getByTestId(`day-${date}`, { includeHiddenElements: true });
@@ -92,7 +101,8 @@ export async function layOutText(scale: number, width: number) {
     }
 }
 
-export const modal = () => screen.UNSAFE_getByType(Modal);
+/** The card's if a day has been chosen, and otherwise the screen's only one. */
+export const modal = () => screen.UNSAFE_getAllByType(Modal).at(-1)!;
 
 /** Lets a closing modal go. iOS then reports its dismissal, which Android does not. */
 export async function finishClosing() {

@@ -1,6 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import * as app from '@test/phone';
-import * as moonDisc from '@/components/MoonDisc/MoonDisc';
+import * as dayCell from '@/components/MonthGrid/DayCell';
 
 const cellIds = () => screen.getAllByTestId(/^day-\d{4}/).map((cell) => cell.props.testID);
 
@@ -11,12 +11,12 @@ async function launchAtCalendar(options = {}) {
 
 test('shows the month from Monday, with a disc in every cell', async () => {
     await launchAtCalendar();
-    expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
+    expect(app.monthTitle()).toBe('January 2027');
     const weekdays = screen.getByTestId('weekdays', { includeHiddenElements: true });
     expect(app.textOf(weekdays).trim()).toBe('Mon Tue Wed Thu Fri Sat Sun');
     expect(cellIds()).toHaveLength(31);
-    expect(app.litSide(app.cell('2027-01-15'))).toBe('right');
-    expect(app.litSide(app.cell('2027-01-29'))).toBe('left');
+    expect(app.cellLitSide('2027-01-15')).toBe('right');
+    expect(app.cellLitSide('2027-01-29')).toBe('left');
 });
 
 test('a cell is a button that speaks its date, its phase and whether it is today', async () => {
@@ -46,19 +46,19 @@ test.each([
     expect(screen.getByText(title)).toBeOnTheScreen();
     expect(app.button(disabled)).toBeDisabled();
     expect(app.button(enabled)).toBeEnabled();
-    expect(screen.queryByRole('button', { name: /today/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /, today/ })).toBeNull();
 });
 
 test("today's outline follows the local date, at midnight and on return to the app", async () => {
     setTimeZone('Pacific/Kiritimati');
     await launchAtCalendar({ now: '2027-01-06T09:59:50Z' });
-    expect(app.button(/today/)).toBe(app.cell('2027-01-06'));
+    expect(app.button(/, today/)).toBe(app.cell('2027-01-06'));
     await app.wait(10_000);
-    expect(app.button(/today/)).toBe(app.cell('2027-01-07'));
+    expect(app.button(/, today/)).toBe(app.cell('2027-01-07'));
     await app.setAppState('background');
     jest.setSystemTime(new Date('2027-02-03T00:00Z'));
     await app.setAppState('active');
-    expect(app.button(/today/)).toBe(app.cell('2027-02-03'));
+    expect(app.button(/, today/)).toBe(app.cell('2027-02-03'));
 });
 
 test('no day is lost where midnight is skipped', async () => {
@@ -71,20 +71,19 @@ test('no day is lost where midnight is skipped', async () => {
 test('the southern view mirrors the cell and the card, and keeps the name', async () => {
     await app.launchAtCard('2024-09-24', { latitudeDeg: -34 });
     const card = screen.getByTestId('day-card');
-    expect([app.litSide(app.cell('2024-09-24')), app.litSide(card)]).toEqual(['right', 'right']);
+    expect([app.cellLitSide('2024-09-24'), app.litSide(card)]).toEqual(['right', 'right']);
     expect(app.textOfId('day-card-name')).toBe('Last Quarter');
     expect(within(card).getByText(/^Southern view/)).toBeOnTheScreen();
 });
 
 test('opening the card or stepping a day renders at most two cells', async () => {
-    // Every render of a cell renders its disc, the only one of its size.
-    const disc = jest.spyOn(moonDisc, 'default');
+    const cell = jest.spyOn(dayCell, 'default');
     await launchAtCalendar();
     const cellsRenderedBy = async (action: () => Promise<unknown>) => {
-        disc.mockClear();
+        cell.mockClear();
         await action();
         await app.wait(500);
-        return disc.mock.calls.filter(([{ size }]) => size > 22 && size <= 48).length;
+        return cell.mock.calls.length;
     };
     expect(await cellsRenderedBy(() => app.press('Next month'))).toBeGreaterThan(20);
     for (const action of [
@@ -109,4 +108,85 @@ test('the weekdays shrink to initials under large text, and come back', async ()
         await app.layOutText(scale, 360);
         expect(app.textOf(weekdays).trim()).toBe(names);
     }
+});
+
+test.each([
+    ['its button', () => app.press('Go to today')],
+    ['a second tap on the tab', () => app.goTo('Calendar')],
+])("%s returns to today's month, and coming from another tab does not", async (_way, goBack) => {
+    await launchAtCalendar();
+    await app.press('Previous month');
+    await app.goTo('Today');
+    await app.goTo('Calendar');
+    expect(app.monthTitle()).toBe('December 2026');
+    await goBack();
+    expect(app.button(/, today/)).toBe(app.cell('2027-01-06'));
+});
+
+describe('when the month ends', () => {
+    async function comeBackOn(now: string) {
+        await app.setAppState('background');
+        jest.setSystemTime(new Date(now));
+        await app.setAppState('active');
+    }
+
+    beforeEach(() => launchAtCalendar({ now: '2027-01-31T20:00Z' }));
+
+    test('it follows today, though a card was opened and closed', async () => {
+        await app.openCard('2027-01-31');
+        await app.press('Close');
+        await app.finishClosing();
+        await comeBackOn('2027-02-01T08:00Z');
+        expect(app.monthTitle()).toBe('February 2027');
+        expect(app.cell('2027-02-01')).toHaveStyle({ borderColor: '#FF4500' });
+    });
+
+    test('an open card stays on its day', async () => {
+        await app.openCard('2027-01-31');
+        await comeBackOn('2027-02-01T08:00Z');
+        expect([app.monthTitle(), app.cardDate()]).toEqual([
+            'January 2027',
+            'Sunday 31 January 2027',
+        ]);
+    });
+
+    test('a month that was paged to stays', async () => {
+        await app.press('Previous month');
+        await comeBackOn('2027-02-01T08:00Z');
+        expect(app.monthTitle()).toBe('December 2026');
+    });
+});
+
+test('after a card closes, only today stands out', async () => {
+    await launchAtCalendar();
+    await app.openCard('2027-01-20');
+    await app.press('Close');
+    await app.finishClosing();
+    const look = (date: string) =>
+        JSON.stringify(
+            [app.cell(date), within(app.cell(date)).getByText(/\d/)].map(
+                ({ props }) => props.style,
+            ),
+        );
+    expect(look('2027-01-20')).toBe(look('2027-01-21'));
+    expect(look('2027-01-06')).not.toBe(look('2027-01-21'));
+});
+
+test('under large text the title keeps to one line of its own, so it cannot move the arrows', async () => {
+    await launchAtCalendar({ now: '2027-03-10T12:00Z' });
+    await app.layOutText(1.8, 363);
+    for (let tap = 0; tap < 9; tap++) {
+        await app.press('Next month');
+        expect(
+            within(screen.getByTestId('go-to-month')).getByText(/2027/).props.numberOfLines,
+        ).toBe(1);
+        expect(screen.getByTestId('month-header')).not.toHaveStyle({ flexDirection: 'row' });
+    }
+    expect(app.monthTitle()).toBe('December 2027');
+});
+
+test.each([674, 372])('six weeks fill a height of %d, and fit in it', async (height) => {
+    await launchAtCalendar({ now: '2027-08-10T12:00Z' });
+    fireEvent(screen.getByTestId('weeks'), 'layout', { nativeEvent: { layout: { height } } });
+    expect(app.cell('2027-08-31')).toHaveStyle({ height: Math.floor(height / 6) });
 });

@@ -1,18 +1,18 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
 import { localDayOf } from '@/calendar/localTime';
-import { canStepMonth, selectedDayOf } from '@/calendar/months';
-import RoundButton from '@/components/Button/RoundButton';
+import { selectedDayOf } from '@/calendar/months';
 import DayCard from '@/components/DayCard/DayCard';
 import MonthGrid from '@/components/MonthGrid/MonthGrid';
+import MonthHeader from '@/components/MonthPicker/MonthHeader';
+import MonthPicker from '@/components/MonthPicker/MonthPicker';
 import Screen from '@/components/Screen/Screen';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCalendarView } from '@/hooks/useCalendarView';
 import { useClock } from '@/hooks/useClock';
 import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
-import { monthText } from '@/text/dates';
-import type { EpochDay } from '@/types/calendar';
+import { monthTitles } from '@/text/dates';
 import type { ScreenProps } from './routes';
 
 export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
@@ -20,15 +20,23 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
     const today = localDayOf(clock.now, clock.zone);
     const hemisphere = useHemisphere();
     const [isCardOpen, setCardOpen] = useState(false);
-    const { view, showDay, changeDay, changeMonth } = useCalendarView(today, isCardOpen);
+    const [isPicking, setPicking] = useState(false);
+    const { view, showDay, selectDay, showMonth, showToday, changeDay, changeMonth } =
+        useCalendarView(today, isCardOpen);
     const selectedDay = selectedDayOf(view);
-    const selectedCellRef = useRef<View>(null);
+    const cellsRef = useRef<(View | null)[]>([]);
+    const titleRef = useRef<View>(null);
     const isBoundForLatitude = useRef(false);
     // The card speaks for itself when it is what changed the month.
-    useAnnouncement(selectedDay === null ? monthText(view) : null);
+    useAnnouncement(selectedDay === null ? monthTitles(view)[0] : null);
 
-    function openCard(day: EpochDay): void {
-        showDay(day);
+    useEffect(
+        () => navigation.addListener('tabPress', () => navigation.isFocused() && showToday()),
+        [navigation, showToday],
+    );
+
+    function openCard(dayOfMonth: number): void {
+        selectDay(dayOfMonth);
         setCardOpen(true);
         isBoundForLatitude.current = false;
     }
@@ -42,40 +50,40 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
     function leaveCard(): void {
         if (isBoundForLatitude.current) {
             navigation.navigate('Predict', { goesToLatitude: true });
-        } else {
-            moveFocusTo(selectedCellRef);
+        } else if (view.selectedDay !== null) {
+            moveFocusTo({ current: cellsRef.current[view.selectedDay] });
         }
     }
 
     return (
         <>
             <Screen
-                title={monthText(view)}
-                actions={
-                    <>
-                        <RoundButton
-                            icon="chevron-back"
-                            label="Previous month"
-                            disabled={!canStepMonth(view, -1)}
-                            onPress={() => changeMonth(-1)}
-                        />
-                        <RoundButton
-                            icon="chevron-forward"
-                            label="Next month"
-                            disabled={!canStepMonth(view, 1)}
-                            onPress={() => changeMonth(1)}
-                        />
-                    </>
+                title={
+                    <MonthHeader
+                        year={view.year}
+                        month={view.month}
+                        titleRef={titleRef}
+                        onPick={() => setPicking(true)}
+                        onToday={showToday}
+                        onStep={changeMonth}
+                    />
                 }
             >
                 <MonthGrid
-                    view={view}
+                    year={view.year}
+                    month={view.month}
                     today={today}
                     hemisphere={hemisphere}
-                    selectedCellRef={selectedCellRef}
+                    cellsRef={cellsRef}
                     onOpen={openCard}
                 />
             </Screen>
+            <MonthPicker
+                from={isPicking ? view : null}
+                onChoose={showMonth}
+                onClose={() => setPicking(false)}
+                onHidden={() => moveFocusTo(titleRef)}
+            />
             {selectedDay !== null && (
                 <DayCard
                     day={selectedDay}

@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 import Tappable from '@/components/Button/Tappable';
 import { styles } from './Tabs.styles';
 
-// In a browser only a true button answers the space bar by itself.
-const SPACE_PRESSES = Platform.select<object>({
+// In a browser only a true button takes the focus and answers keys by itself.
+const KEYBOARD = Platform.select<object>({
     web: {
+        tabIndex: 0,
         onKeyDown: (event: KeyboardEvent<HTMLElement>) =>
-            event.key === ' ' && event.currentTarget.click(),
+            [' ', 'Enter'].includes(event.key) && event.currentTarget.click(),
     },
 });
 
@@ -16,7 +17,7 @@ const SPACE_PRESSES = Platform.select<object>({
 export default function TabButton(tab: BottomTabBarButtonProps): ReactElement {
     return (
         <Tappable
-            {...SPACE_PRESSES}
+            {...KEYBOARD}
             role={tab.role}
             aria-label={tab['aria-label']}
             aria-selected={tab['aria-selected']}

@@ -1,26 +1,26 @@
 import { DAY_MS, epochDay } from '@test/oracle';
 import { clock } from '@/services/clock';
-import { dateOfDay } from './days';
+import { dateOfDay, weekdayOf } from './days';
 import { localDayOf } from './localTime';
-import { canStepMonth, stepMonth, viewOfMonth, weeksOf } from './months';
+import { canStepMonth, daysOf, MOST_WEEKS, stepMonth, viewOfMonth } from './months';
 
 test('the 2,412 months hold every day once, each in its month and under its weekday', () => {
     let view = viewOfMonth(epochDay('1900-01-01'));
     let expectedDay = epochDay('1900-01-01');
     const misplaced = [];
     for (let count = 1; count <= 2412; count++, view = stepMonth(view, 1)) {
-        for (const week of weeksOf(view)) {
-            for (const [column, day] of week.entries()) {
-                if (day === null) continue;
-                const date = new Date(day * DAY_MS);
-                const isRight =
-                    day === expectedDay++ &&
-                    date.getUTCDay() === (column + 1) % 7 &&
-                    date.getUTCFullYear() === view.year &&
-                    date.getUTCMonth() + 1 === view.month &&
-                    date.getUTCDate() === dateOfDay(day).day;
-                if (!isRight) misplaced.push(date);
-            }
+        const days = daysOf(view);
+        expect(weekdayOf(days[0]) + days.length).toBeLessThanOrEqual(7 * MOST_WEEKS);
+        for (const [index, day] of days.entries()) {
+            const date = new Date(day * DAY_MS);
+            const isRight =
+                day === expectedDay++ &&
+                date.getUTCDay() === (weekdayOf(day) + 1) % 7 &&
+                date.getUTCFullYear() === view.year &&
+                date.getUTCMonth() + 1 === view.month &&
+                date.getUTCDate() === index + 1 &&
+                date.getUTCDate() === dateOfDay(day).day;
+            if (!isRight) misplaced.push(date);
         }
     }
     expect(misplaced).toEqual([]);

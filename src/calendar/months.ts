@@ -1,17 +1,16 @@
 import { clamp } from '@/maths';
 import type { CalendarMonth, CalendarView, EpochDay } from '@/types/calendar';
-import { dateOfDay, dayOfDate, FIRST_DAY, isDayInRange, LAST_DAY, weekdayOf } from './days';
+import { dateOfDay, dayOfDate, FIRST_DAY, isDayInRange, LAST_DAY } from './days';
 
-/** The month's weeks from Monday, with null where a place belongs to another month. */
-export function weeksOf({ year, month }: CalendarMonth): (EpochDay | null)[][] {
+/** A month that starts late in a week reaches into a sixth. */
+export const MOST_WEEKS = 6;
+
+export function daysOf({ year, month }: CalendarMonth): EpochDay[] {
     const first = dayOfDate(year, month, 1);
-    const last = dayOfDate(year, month + 1, 0);
-    const weeks: (EpochDay | null)[][] = [];
-    for (let monday = first - weekdayOf(first); monday <= last; monday += 7) {
-        const days = Array.from({ length: 7 }, (_, weekday) => monday + weekday);
-        weeks.push(days.map((day) => (day >= first && day <= last ? day : null)));
-    }
-    return weeks;
+    return Array.from(
+        { length: dayOfDate(year, month + 1, 1) - first },
+        (_, later) => first + later,
+    );
 }
 
 /** The view with `day` chosen, or the nearest day in range. */

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 import { isSameMonth, stepDay, stepMonth, viewOfDay, viewOfMonth } from '@/calendar/months';
-import type { CalendarView, EpochDay } from '@/types/calendar';
+import type { CalendarMonth, CalendarView, EpochDay } from '@/types/calendar';
 
 interface CalendarViewControls {
     view: CalendarView;
     showDay: (day: EpochDay) => void;
+    selectDay: (dayOfMonth: number) => void;
+    showMonth: (month: CalendarMonth) => void;
+    showToday: () => void;
     changeDay: (step: number) => void;
     changeMonth: (step: number) => void;
 }
@@ -23,6 +26,9 @@ export function useCalendarView(today: EpochDay, isHeld: boolean): CalendarViewC
     return {
         view,
         showDay: (day) => setView(viewOfDay(day)),
+        selectDay: (selectedDay) => setView((from) => ({ ...from, selectedDay })),
+        showMonth: (month) => setView({ ...month, selectedDay: null }),
+        showToday: () => setView(viewOfMonth(today)),
         changeDay: (step) => setView((from) => stepDay(from, step)),
         changeMonth: (step) => setView((from) => stepMonth(from, step)),
     };

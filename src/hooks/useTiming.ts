@@ -10,7 +10,7 @@ function easeOut(progress: number): number {
 const JUMP: WithTimingConfig = { reduceMotion: ReduceMotion.Always };
 
 /** The timing of every animation. */
-export function useTiming(duration: number = 220): WithTimingConfig {
+export function useTiming(duration: number = 180): WithTimingConfig {
     const isReduced = useIsMotionReduced();
     return isReduced ? JUMP : { duration, easing: easeOut, reduceMotion: ReduceMotion.Never };
 }

@@ -27,7 +27,7 @@ describe.each([false, true])('with Hermes’s Intl: %p', (isHermes) => {
         ['cs-CZ', { year: 2024, month: 6 }, 'červen 2024'],
         ['ja-JP', JANUARY, '2027年1月'],
     ])("in %s a month's title is whole", (locale, month, expected) => {
-        expect(textsIn(locale, isHermes).monthText(month)).toBe(expected);
+        expect(textsIn(locale, isHermes).monthTitles(month)[0]).toBe(expected);
     });
 });
 
@@ -51,8 +51,8 @@ test.each([
     'mr-IN',
     'en-US-u-ca-buddhist',
 ])('where the engine will not give those, %s is in English', (locale) => {
-    const { monthText, spokenDayText, weekdayHeadings } = textsIn(locale, true);
-    expect(monthText(JANUARY)).toBe('January 2027');
+    const { monthTitles, spokenDayText, weekdayHeadings } = textsIn(locale, true);
+    expect(monthTitles(JANUARY)[0]).toBe('January 2027');
     expect(plain(spokenDayText(epochDay('2027-01-22')))).toBe('Friday 22 January 2027');
     expect(weekdayHeadings().usual[0]).toBe('Mon');
 });

@@ -3,7 +3,10 @@ import { localDayOf, localFieldsOf, nearestMinuteOf, UTC } from '@/calendar/loca
 import type { CalendarMonth, EpochDay, LocalClock } from '@/types/calendar';
 import { dateFormat } from './dateFormats';
 
-const MONTH_AND_YEAR = dateFormat({ month: 'long', year: 'numeric' });
+const MONTH_TITLES = (['long', 'short', 'numeric'] as const).map((month) =>
+    dateFormat({ month, year: 'numeric' }),
+);
+const SHORT_MONTH = dateFormat({ month: 'short' });
 const DAY = { day: 'numeric', month: 'short' } as const;
 const NEAR_DAY = dateFormat({ ...DAY, weekday: 'short' });
 const FAR_DAY = dateFormat({ ...DAY, weekday: 'short', year: 'numeric' });
@@ -24,21 +27,29 @@ export const DAY_TITLES = [
     dateFormat(DAY),
 ];
 
-/** "January 2027" */
-export function monthText({ year, month }: CalendarMonth): string {
-    return MONTH_AND_YEAR(dayOfDate(year, month, 1));
+/** From "January 2027" down to "1/2027". */
+export function monthTitles({ year, month }: CalendarMonth): string[] {
+    return MONTH_TITLES.map((title) => title(dayOfDate(year, month, 1)));
+}
+
+/** 1 is January. */
+export function shortMonthName(month: number): string {
+    return SHORT_MONTH(dayOfDate(2024, month, 1));
 }
 
 /**
- * Days such as "Fri 22 Jan", joined by a dash and ready to stand in an English sentence. Each has
- * its year unless that is `knownYear`.
+ * Days such as "Fri 22 Jan", joined by a dash and ready to stand in an English sentence. A year
+ * other than `knownYear` is given once, with its last day.
  */
 export function nearbyDaysText(days: EpochDay[], knownYear: number): string {
-    const text = days
-        .map((day) => (dateOfDay(day).year === knownYear ? NEAR_DAY : FAR_DAY)(day))
-        .join(' – ');
-    // Unless it is set apart, a right-to-left date draws the words around it out of order.
-    return /[\u0590-\u08FF]/.test(text) ? `\u200E\u2067${text}\u2069` : text;
+    const years = days.map((day) => dateOfDay(day).year);
+    const texts = days.map((day, place) =>
+        [knownYear, years[place + 1]].includes(years[place]) ? NEAR_DAY(day) : FAR_DAY(day),
+    );
+    // A right-to-left date is drawn out of order unless it is set apart, and kept on one line.
+    return /[\u0590-\u08FF]/.test(texts[0])
+        ? `\u200E\u2067${texts.map((text) => text.replaceAll(' ', '\u00A0')).join(' – ')}\u2069`
+        : texts.join(' – ');
 }
 
 /** HH:mm as "19:17" or "7:17 PM". */

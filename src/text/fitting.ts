@@ -1,7 +1,7 @@
 /** A bold letter's width as a share of the type size, on the generous side. */
 const LETTER_WIDTH = 0.54;
 
-function widthOf(text: string, fontSize: number): number {
+export function widthOf(text: string, fontSize: number): number {
     // Chinese, Japanese and Korean characters are twice as wide.
     return text.replace(/[\u2E80-\uD7FF]/g, '..').length * LETTER_WIDTH * fontSize;
 }

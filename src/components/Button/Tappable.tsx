@@ -1,18 +1,8 @@
-import type { ReactElement, Ref } from 'react';
-import {
-    Pressable,
-    type PressableProps,
-    type StyleProp,
-    type View,
-    type ViewStyle,
-} from 'react-native';
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
 import { colors } from '@/tokens';
 import { styles } from './Button.styles';
-
-interface TappableProps extends Omit<PressableProps, 'style'> {
-    style?: StyleProp<ViewStyle>;
-    ref?: Ref<View>;
-}
+import type { TappableProps } from './Tappable.types';
 
 const RIPPLE = { color: colors.ripple, foreground: true };
 

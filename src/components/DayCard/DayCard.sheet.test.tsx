@@ -31,7 +31,10 @@ describe('changing day', () => {
     test('by button, strip and row, with the grid following', async () => {
         await app.launchAtCard('2026-12-31');
         await app.press('Next day');
-        expect(app.cell('2027-01-01').props.accessibilityLabel).toMatch(/selected$/);
+        expect([app.monthTitle(), app.cardDate()]).toEqual([
+            'January 2027',
+            'Friday 1 January 2027',
+        ]);
         await app.press(/, Mon 4,/);
         await app.press('Previous day');
         expect(app.cardDate()).toBe('Sunday 3 January 2027');
@@ -169,7 +172,8 @@ describe('closing', () => {
         await app.press('Next day');
         await pan('header-drag', { translationY: 20 });
         expect(screen.queryByTestId('day-card')).toBeNull();
-        expect(app.button(/selected$/)).toBe(app.cell('2027-01-22'));
+        await app.finishClosing();
+        expect(app.lastFocused().testID).toBe('day-2027-01-22');
     });
 });
 

@@ -1,62 +1,46 @@
-import { type ReactElement, type Ref } from 'react';
-import { Text, type View } from 'react-native';
-import { moonStateAt } from '@/almanac';
-import { dateOfDay, isoDateOf, noonOf } from '@/calendar/days';
+import type { ReactElement, RefObject } from 'react';
+import { Text, type View, type ViewStyle } from 'react-native';
+import { isoDateOf } from '@/calendar/days';
 import Tappable from '@/components/Button/Tappable';
-import MoonDisc from '@/components/MoonDisc/MoonDisc';
 import { spokenDayText } from '@/text/dates';
 import { typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
-import type { Hemisphere } from '@/types/moon';
+import type { PhaseName } from '@/types/moon';
 import { styles } from './MonthGrid.styles';
 
-export interface DayCellProps {
+interface DayCellProps {
     day: EpochDay;
-    hemisphere: Hemisphere;
-    discSize: number;
+    dayOfMonth: number;
+    phaseName: PhaseName;
     isToday: boolean;
-    isSelected: boolean;
-    onOpen: (day: EpochDay) => void;
-    ref?: Ref<View>;
+    size: ViewStyle;
+    onOpen: (dayOfMonth: number) => void;
+    cellsRef: RefObject<(View | null)[]>;
 }
 
+/** The grid draws its disc. */
 export default function DayCell({
     day,
-    hemisphere,
-    discSize,
+    dayOfMonth,
+    phaseName,
     isToday,
-    isSelected,
+    size,
     onOpen,
-    ref,
+    cellsRef,
 }: DayCellProps): ReactElement {
-    const moon = moonStateAt(noonOf(day));
-    const label = [
-        spokenDayText(day),
-        moon.phaseName,
-        isToday && 'today',
-        isSelected && 'selected',
-    ];
     return (
         <Tappable
-            ref={ref}
+            ref={(cell) => {
+                cellsRef.current[dayOfMonth] = cell;
+            }}
             testID={`day-${isoDateOf(day)}`}
-            aria-label={label.filter(Boolean).join(', ')}
-            onPress={() => onOpen(day)}
-            style={[
-                styles.place,
-                styles.cell,
-                isSelected && styles.selected,
-                isToday && styles.today,
-                isToday && isSelected && styles.selectedToday,
-            ]}
+            aria-label={`${spokenDayText(day)}, ${phaseName}${isToday ? ', today' : ''}`}
+            onPress={() => onOpen(dayOfMonth)}
+            style={[styles.cell, size, isToday && styles.today]}
         >
-            <Text
-                maxFontSizeMultiplier={2}
-                style={[typography.body, isSelected && styles.selectedNumber]}
-            >
-                {dateOfDay(day).day}
+            <Text maxFontSizeMultiplier={2} style={isToday ? typography.strong : typography.body}>
+                {dayOfMonth}
             </Text>
-            <MoonDisc phaseAngleDeg={moon.phaseAngleDeg} hemisphere={hemisphere} size={discSize} />
         </Tappable>
     );
 }

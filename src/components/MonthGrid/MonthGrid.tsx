@@ -1,38 +1,81 @@
-import { type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { selectedDayOf, weeksOf } from '@/calendar/months';
-import { clamp } from '@/maths';
-import { sizes } from '@/tokens';
-import type { CalendarView } from '@/types/calendar';
-import { styles } from './MonthGrid.styles';
+import type { ReactElement, RefObject } from 'react';
+import { View } from 'react-native';
+import { moonStateAt } from '@/almanac';
+import { noonOf, weekdayOf } from '@/calendar/days';
+import { daysOf, MOST_WEEKS } from '@/calendar/months';
+import Discs from '@/components/MoonDisc/Discs';
+import type { CalendarMonth, EpochDay } from '@/types/calendar';
+import type { Hemisphere } from '@/types/moon';
+import DayCell from './DayCell';
+import { CELL_BORDER, styles } from './MonthGrid.styles';
+import { useGridSizes } from './useGridSizes';
 import WeekdayRow from './WeekdayRow';
-import WeekRow, { type WeekRowProps } from './WeekRow';
 
-interface MonthGridProps extends Omit<WeekRowProps, 'week' | 'selectedDay' | 'discSize'> {
-    view: CalendarView;
+interface MonthGridProps extends CalendarMonth {
+    today: EpochDay;
+    hemisphere: Hemisphere;
+    /** Is given the cells, by day of the month. */
+    cellsRef: RefObject<(View | null)[]>;
+    onOpen: (dayOfMonth: number) => void;
 }
 
-export default function MonthGrid({ view, ...rows }: MonthGridProps): ReactElement {
-    const { width } = useWindowDimensions();
-    const { year, month } = view;
-    const weeks = weeksOf({ year, month });
-    const selectedDay = selectedDayOf(view);
-    const discSize = Math.round(clamp(width / 12, 22, 48));
-    // On a narrow phone the grid takes some of the margin, to keep each cell a thumb wide.
-    const minWidth = Math.min(width, 7 * sizes.target);
+export default function MonthGrid({
+    year,
+    month,
+    today,
+    hemisphere,
+    cellsRef,
+    onOpen,
+}: MonthGridProps): ReactElement {
+    const { cellWidth, cellHeight, discSize, discInset, minHeight, onLayout, gauge } =
+        useGridSizes();
+    const width = 7 * cellWidth;
+    const cellSize = {
+        width: cellWidth,
+        height: cellHeight,
+        paddingBottom: discSize + discInset - CELL_BORDER,
+    };
+
+    const days = daysOf({ year, month });
+    const blanks = weekdayOf(days[0]);
+    const moons = days.map((day) => moonStateAt(noonOf(day)));
+    const discs = moons.map(({ phaseAngleDeg }, index) => ({
+        x: (((blanks + index) % 7) + 0.5) * cellWidth,
+        y: (Math.floor((blanks + index) / 7) + 1) * cellHeight - discInset - discSize / 2,
+        phaseAngleDeg,
+    }));
+
     return (
-        <View style={[styles.grid, { minWidth }]}>
+        <View style={[styles.grid, { width }]}>
             <WeekdayRow />
-            {/* Rows and cells are keyed by place, so a change of month remounts few of them. */}
-            {weeks.map((week, row) => (
-                <WeekRow
-                    key={row}
-                    {...rows}
-                    week={week}
-                    discSize={discSize}
-                    selectedDay={week.includes(selectedDay) ? selectedDay : null}
-                />
-            ))}
+            <View testID="weeks" style={[styles.weeks, { minHeight }]} onLayout={onLayout}>
+                {gauge}
+                <View style={styles.cells}>
+                    <View style={{ width: blanks * cellWidth }} />
+                    {/* A cell keeps its number from month to month, and only flows to a new place. */}
+                    {days.map((day, index) => (
+                        <DayCell
+                            key={index}
+                            cellsRef={cellsRef}
+                            day={day}
+                            dayOfMonth={index + 1}
+                            phaseName={moons[index].phaseName}
+                            isToday={day === today}
+                            size={cellSize}
+                            onOpen={onOpen}
+                        />
+                    ))}
+                </View>
+                <View testID="month-discs" style={styles.discs}>
+                    <Discs
+                        discs={discs}
+                        hemisphere={hemisphere}
+                        radius={discSize / 2}
+                        width={width}
+                        height={MOST_WEEKS * cellHeight}
+                    />
+                </View>
+            </View>
         </View>
     );
 }

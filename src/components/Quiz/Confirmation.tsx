@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import PillButton from '@/components/Button/PillButton';
-import Backdrop from '@/components/ModalLayer/Backdrop';
-import ModalLayer from '@/components/ModalLayer/ModalLayer';
+import Dialog from '@/components/Dialog/Dialog';
 import { typography } from '@/tokens';
 import { styles } from './Quiz.styles';
 
@@ -16,7 +15,6 @@ interface ConfirmationProps {
     onClose: () => void;
 }
 
-/** Our own dialog, since `Alert.alert` does nothing in a browser. */
 export default function Confirmation({
     visible,
     question,
@@ -25,31 +23,24 @@ export default function Confirmation({
     onClose,
 }: ConfirmationProps): ReactElement {
     return (
-        <ModalLayer visible={visible} label={question} onRequestClose={onClose}>
-            <View style={styles.window}>
-                <Backdrop onPress={onClose} />
-                <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-                    <Text role="heading" aria-level={2} style={typography.title}>
-                        {question}
-                    </Text>
-                    <Text style={typography.body}>{consequence}</Text>
-                    {/* The safe answer is first, and so has the focus. */}
-                    <View style={styles.buttons}>
-                        <PillButton quiet text="Cancel" onPress={onClose} />
-                        {answers.map(({ text, onChoose }, place) => (
-                            <PillButton
-                                key={text}
-                                quiet={place < answers.length - 1}
-                                text={text}
-                                onPress={() => {
-                                    onClose();
-                                    onChoose();
-                                }}
-                            />
-                        ))}
-                    </View>
-                </ScrollView>
+        <Dialog visible={visible} title={question} onClose={onClose}>
+            <Text style={typography.body}>{consequence}</Text>
+            {/* The safe answer is first, and so has the focus. */}
+            <View style={styles.buttons}>
+                <PillButton style={styles.answer} quiet text="Cancel" onPress={onClose} />
+                {answers.map(({ text, onChoose }, place) => (
+                    <PillButton
+                        style={styles.answer}
+                        key={text}
+                        quiet={place < answers.length - 1}
+                        text={text}
+                        onPress={() => {
+                            onClose();
+                            onChoose();
+                        }}
+                    />
+                ))}
             </View>
-        </ModalLayer>
+        </Dialog>
     );
 }

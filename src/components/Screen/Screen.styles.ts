@@ -14,6 +14,5 @@ export const styles = StyleSheet.create({
         paddingHorizontal: spacing.edge,
     },
     title: { flexShrink: 1, marginRight: 'auto' },
-    actions: { flexDirection: 'row', gap: spacing.gap },
-    content: { gap: spacing.gap, padding: spacing.edge, paddingTop: spacing.tight },
+    content: { flexGrow: 1, gap: spacing.gap, padding: spacing.edge, paddingTop: spacing.tight },
 });

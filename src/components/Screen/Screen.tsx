@@ -5,8 +5,9 @@ import { layout, typography } from '@/tokens';
 import { styles } from './Screen.styles';
 
 interface ScreenProps {
-    title: string;
-    /** Buttons at the right of the header. */
+    /** Or a whole header of the screen's own. */
+    title: string | ReactElement;
+    /** Buttons at the right of the title. */
     actions?: ReactNode;
     /** With no control inside to move to, a keyboard needs to reach the scrolling area itself. */
     hasNoControls?: boolean;
@@ -28,15 +29,20 @@ export default function Screen({
             style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
         >
             <View style={[layout.column, styles.header]}>
-                <Text
-                    role="heading"
-                    aria-level={1}
-                    aria-live="polite"
-                    style={[typography.title, styles.title]}
-                >
-                    {title}
-                </Text>
-                <View style={styles.actions}>{actions}</View>
+                {typeof title === 'string' ? (
+                    <>
+                        <Text
+                            role="heading"
+                            aria-level={1}
+                            style={[typography.title, styles.title]}
+                        >
+                            {title}
+                        </Text>
+                        {actions}
+                    </>
+                ) : (
+                    title
+                )}
             </View>
             <ScrollView
                 ref={scrollRef}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import PillButton from '@/components/Button/PillButton';
+import { useTextRoom } from '@/hooks/useTextRoom';
+import { clamp } from '@/maths';
+import { shortMonthName } from '@/text/dates';
+import { widthOf } from '@/text/fitting';
+import { spacing, typography } from '@/tokens';
+import { styles } from './MonthPicker.styles';
+
+interface MonthButtonsProps {
+    /** The month that the Calendar is on, if it is in this year. */
+    current: number | null;
+    onChoose: (month: number) => void;
+}
+
+const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
+export default function MonthButtons({ current, onChoose }: MonthButtonsProps): ReactElement {
+    const [room, gauge] = useTextRoom();
+    const names = MONTHS.map((month) => shortMonthName(month));
+    const widest = Math.max(...names.map((name) => widthOf(name, typography.strong.fontSize)));
+    const columns = clamp(Math.floor(room / (widest + spacing.gap)), 2, 4);
+    return (
+        <View style={styles.months}>
+            {gauge}
+            {MONTHS.map((month, place) => (
+                <View key={month} style={[styles.monthPlace, { width: `${99.9 / columns}%` }]}>
+                    <PillButton
+                        testID={`month-${month}`}
+                        text={names[place]}
+                        label={month === current ? `${names[place]}, selected` : undefined}
+                        quiet={month !== current}
+                        onPress={() => onChoose(month)}
+                        style={styles.month}
+                    />
+                </View>
+            ))}
+        </View>
+    );
+}
