@@ -29,7 +29,9 @@ test('the card is a named modal dialog with spoken values, and announces a new d
     });
     await expect(dialog).toHaveAttribute('aria-modal', 'true');
     await expect(dialog.getByRole('meter')).toHaveAttribute('aria-valuetext', /^119, Spring/);
-    await expect(app.button('Coefficient 107, Tue 19, Spring')).toBeVisible();
+    await expect(
+        app.button(/^Coefficient 107, Tue 19, Spring, Tuesday,? 19 January 2027$/),
+    ).toBeVisible();
     await expect(dialog.getByRole('status')).toHaveText(
         /^Friday,? 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring.$/,
     );

@@ -233,6 +233,13 @@ for (const [reducedMotion, gapMs] of [
     });
 }
 
+test('a double tap on Show six months unfolds it, and keeps the day', async ({ app }) => {
+    await app.launchAtCard('2027-02-07');
+    await app.doubleTap(app.button(/Show six months/));
+    await expect(app.button(/Show fewer/)).toBeAttached();
+    await app.expectCardOn('2027-02-07');
+});
+
 test('every tap on the strip counts', async ({ app, page }) => {
     await app.launchAtCard('2027-01-13');
     const { x, y } = await centreOf(app.button(/^Coefficient/).nth(4));

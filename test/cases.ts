@@ -20,7 +20,7 @@ export const WORKED_SPRING_TIDES = ([
     ['2027-01-24', 'Europe/London', ['Fri 22 Jan – Sun 24 Jan', 119, 'Fri 22 Jan'], ['Sun 7 Feb – Tue 9 Feb', 98, 'Sun 7 Feb']],
     ['2027-01-25', 'Europe/London', ['Sun 7 Feb – Tue 9 Feb', 98, 'Sun 7 Feb'], ['Sat 20 Feb – Mon 22 Feb', 117, 'Sat 20 Feb']],
     ['2027-01-25', 'Pacific/Auckland', ['Sat 23 Jan – Mon 25 Jan', 119, 'Fri 22 Jan'], ['Mon 8 Feb – Wed 10 Feb', 98, 'Sun 7 Feb']],
-    ['2100-12-31', 'UTC', ['Fri 31 Dec – Sun 2 Jan 2101', 117, 'Thu 30 Dec'], ['Sun 16 Jan 2101 – Tue 18 Jan 2101', 103, 'Sun 16 Jan 2101']],
+    ['2100-12-31', 'UTC', ['Fri 31 Dec – Sun 2 Jan 2101', 117, 'Thu 30 Dec'], ['Sun 16 Jan – Tue 18 Jan 2101', 103, 'Sun 16 Jan']],
 ] as const).map(([date, zone, ...rows]) => (
     { date, zone, rows: rows.map(([days, peak, on]) => `${days} Coefficient peaks at ${peak} on ${on}`) }
 ));

@@ -39,15 +39,15 @@ export function stripDayText(day: EpochDay): string {
 /** Starts with the words on show, so that voice control can pick a day. */
 export function spokenTideText({ day, coefficient, band, isBiggest }: TideDay): string {
     const shown = `Coefficient ${coefficient}, ${stripDayText(day).replace('\n', ' ')}`;
-    return `${shown}, ${band}${isBiggest ? ', biggest tides likely' : ''}`;
+    return `${shown}, ${band}${isBiggest ? ', biggest tides likely' : ''}, ${spokenDayText(day)}`;
 }
 
 /** The rates are measured by bench/accuracy.ts. */
 export function explanationOf(skyPercent: number): string[] {
     return [
-        'The coefficient ranks days by how far the tide rises and falls. If your safety depends on the tide, use local tide tables.',
-        'The sea lags behind it. The three days catch the biggest tide 84% of the time on coasts with two equal tides a day, 68% with unequal ones and 30% with one.',
-        'It weighs sun–moon alignment 70% and the moon’s nearness 30%, ignores the season, and is not the French coefficient.',
-        `The percent lit follows the average month. The real moon is ${skyPercent}% lit.`,
+        'The coefficient ranks days by rise and fall, from neap (least) to spring (most). If your safety depends on the tide, use local tide tables.',
+        'The sea runs a day or two behind. The three underlined days catch the biggest tide 84% of the time where there are two equal tides daily, 68% with unequal ones, 30% with one.',
+        'The scale is 70% sun–moon alignment, 30% moon’s nearness. It ignores equinoxes, and isn’t France’s official one.',
+        `The percent follows the average lunar month. The real moon is ${skyPercent}% lit.`,
     ];
 }

@@ -189,7 +189,9 @@ describe('for everyone', () => {
             now: 119,
             text: /^119, Spring/,
         });
-        expect(app.button('Coefficient 107, Tue 19, Spring')).toBeEnabled();
+        expect(
+            app.button(/^Coefficient 107, Tue 19, Spring, Tuesday,? 19 January 2027$/),
+        ).toBeEnabled();
     });
 
     test('a change of day is announced, and the opening day is not', async () => {

@@ -119,9 +119,7 @@ describe('the tides', () => {
         await app.launchAtCard('2027-01-24');
         const days = screen.getAllByRole('button', { name: /^Coefficient/ });
         const marked = days.filter((day) => within(day).queryByTestId('biggest-mark'));
-        expect(marked).toEqual(
-            screen.getAllByRole('button', { name: /biggest tides likely(, selected)?$/ }),
-        );
+        expect(marked).toEqual(screen.getAllByRole('button', { name: /, biggest tides likely, / }));
         expect(marked.map((day) => plain(app.textOf(day)))).toEqual([
             '119 Fri 22',
             '117 Sat 23',
@@ -170,7 +168,9 @@ test('the explanation starts folded, and opens with the meaning and the safety s
     expect(plain(app.textOf(card()))).toMatch(
         /worked out The coefficient ranks [^.]+\. If your safety/,
     );
-    expect(screen.getByText(/three days catch the biggest tide 84% of the time/)).toBeOnTheScreen();
+    expect(
+        screen.getByText(/three underlined days catch the biggest tide 84% of the time/),
+    ).toBeOnTheScreen();
 });
 
 test('under large text the date is shortened, and comes back', async () => {

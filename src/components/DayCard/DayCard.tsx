@@ -50,7 +50,7 @@ export default function DayCard({
 }: DayCardProps): ReactElement {
     const titleRef = useRef<View>(null);
     const { scrollRef, onScroll, onMoonLayout, showFigures, holdStrip } = useCardScroll();
-    const [jumpCount, setJumpCount] = useState(0);
+    const [shiftCount, setShiftCount] = useState(0);
     const dayMoon = dayMoonOf(day);
 
     function chooseOnStrip(other: EpochDay): void {
@@ -63,12 +63,16 @@ export default function DayCard({
         showFigures();
     }
 
-    /** The row that was tapped is about to go, and something else will be under the finger. */
+    /** The tap is about to put something else under the finger. */
+    function guardShift(): void {
+        setShiftCount((count) => count + 1);
+    }
+
     function jumpTo(other: EpochDay): void {
         onChoose(other);
         showFigures();
         moveFocusTo(titleRef);
-        setJumpCount((count) => count + 1);
+        guardShift();
     }
 
     return (
@@ -101,14 +105,23 @@ export default function DayCard({
                 {/* Still below the screen's edge when the sheet starts to slide in. */}
                 <Deferred>
                     <TideStrip day={day} zone={clock.zone} onChoose={chooseOnStrip} />
-                    <SpringTideList day={day} zone={clock.zone} onChoose={jumpTo} />
+                    <SpringTideList
+                        onFold={guardShift}
+                        day={day}
+                        zone={clock.zone}
+                        onChoose={jumpTo}
+                    />
                 </Deferred>
             </View>
             <Deferred>
                 <PhaseList day={day} clock={clock} hemisphere={hemisphere} onChoose={jumpTo} />
-                <Explanation skyPercent={dayMoon.skyPercent} scrollRef={scrollRef} />
+                <Explanation
+                    onFold={guardShift}
+                    skyPercent={dayMoon.skyPercent}
+                    scrollRef={scrollRef}
+                />
             </Deferred>
-            {jumpCount > 0 && <DoubleTapGuard key={jumpCount} />}
+            {shiftCount > 0 && <DoubleTapGuard key={shiftCount} />}
         </Sheet>
     );
 }

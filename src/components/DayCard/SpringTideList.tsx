@@ -13,11 +13,18 @@ interface SpringTideListProps {
     day: EpochDay;
     zone: Zone;
     onChoose: (day: EpochDay) => void;
+    /** It has folded or unfolded. */
+    onFold: () => void;
 }
 
 const FOLDED_COUNT = 2;
 
-export default function SpringTideList({ day, zone, onChoose }: SpringTideListProps): ReactElement {
+export default function SpringTideList({
+    day,
+    zone,
+    onChoose,
+    onFold,
+}: SpringTideListProps): ReactElement {
     const [isOpen, setOpen] = useState(false);
     const season = isOpen ? seasonFrom(day, zone) : null;
     const springs = season?.springs ?? springDaysFrom(day, zone, FOLDED_COUNT);
@@ -44,7 +51,10 @@ export default function SpringTideList({ day, zone, onChoose }: SpringTideListPr
                     text={isOpen ? 'Show fewer' : 'Show six months'}
                     textStyle={styles.link}
                     isOpen={isOpen}
-                    onToggle={() => setOpen(!isOpen)}
+                    onToggle={() => {
+                        setOpen(!isOpen);
+                        onFold();
+                    }}
                 />
             </View>
         </View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
+import { dateOfDay } from '@/calendar/days';
 import { nearbyDaysText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
@@ -25,7 +26,8 @@ export default function SpringTideRow({
     onChoose,
 }: SpringTideRowProps): ReactElement {
     const days = nearbyDaysText([firstDay, lastDay], knownYear);
-    const peak = `peaks at ${coefficient} on ${nearbyDaysText([peakDay], knownYear)}`;
+    // The three days have already given the year.
+    const peak = `peaks at ${coefficient} on ${nearbyDaysText([peakDay], dateOfDay(peakDay).year)}`;
     return (
         <DayRow
             testID="spring-tide"

@@ -2,15 +2,15 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/tokens';
 
 export const styles = StyleSheet.create({
-    // It takes some of the card's padding to keep each day a thumb wide, and wraps under large text.
+    // It takes the card's padding to keep each day a thumb wide, and wraps under large text.
     strip: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        justifyContent: 'center',
-        marginHorizontal: -spacing.gap,
+        marginHorizontal: -spacing.edge,
     },
     day: {
-        width: '14.25%',
+        flexGrow: 1,
+        flexBasis: 0,
         alignItems: 'center',
         gap: 2,
         paddingTop: spacing.tight,
@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: radii.field,
     },
     unmarkedDay: { borderRadius: radii.field },
-    wideDay: { width: '24.9%' },
+    wideDay: { flexGrow: 0, flexBasis: '24.9%' },
     chosenDay: { backgroundColor: colors.raised },
     bar: { width: 24, borderRadius: 4, backgroundColor: colors.accentMuted },
     chosenBar: { backgroundColor: colors.accent },

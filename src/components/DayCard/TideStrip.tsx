@@ -13,7 +13,7 @@ interface TideStripProps {
 }
 
 /** For seven days on one row. */
-const NEEDED_WIDTH = 230;
+const NEEDED_WIDTH = 240;
 
 export default function TideStrip({ day, zone, onChoose }: TideStripProps): ReactElement {
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);

@@ -20,6 +20,8 @@ interface MoonSummaryProps {
 /** What the facts and the margins need of the window's width, beside the disc. */
 const WIDTH_BESIDE_DISC = 232;
 
+const SMALL_DISC = 88;
+
 /** For the longest name on one line. */
 const NAME_WIDTH = 155;
 
@@ -31,14 +33,22 @@ export default function MoonSummary({
     children,
 }: MoonSummaryProps): ReactElement {
     const { width, height } = useWindowDimensions();
-    const [isCrowded, gauge] = useIsCrowded(NAME_WIDTH);
+    // Larger text first shrinks the disc, and then moves the facts below it.
+    const [isTight, gaugeBesideUsualDisc] = useIsCrowded(NAME_WIDTH);
+    const [isCrowded, gaugeBesideSmallDisc] = useIsCrowded(NAME_WIDTH);
+    const usualDisc = clamp(width - WIDTH_BESIDE_DISC, SMALL_DISC, 150);
     const discSize = Math.round(
-        stacked ? clamp(height * 0.22, 130, 260) : clamp(width - WIDTH_BESIDE_DISC, 88, 150),
+        stacked ? clamp(height * 0.22, 130, 260) : isTight ? SMALL_DISC : usualDisc,
     );
     const isBeside = !stacked && !isCrowded;
     return (
         <View style={isBeside ? styles.beside : styles.stacked}>
-            <View style={[styles.besideDisc, { left: discSize + spacing.edge }]}>{gauge}</View>
+            <View style={[styles.besideDisc, { left: usualDisc + spacing.edge }]}>
+                {gaugeBesideUsualDisc}
+            </View>
+            <View style={[styles.besideDisc, { left: SMALL_DISC + spacing.edge }]}>
+                {gaugeBesideSmallDisc}
+            </View>
             <View style={stacked ? styles.centred : styles.disc}>
                 <SpokenDisc
                     withSeas

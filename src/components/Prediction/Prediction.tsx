@@ -4,6 +4,7 @@ import { saveLatitude, useSettings } from '@/stores/settings';
 import { latitudeText } from '@/text/latitude';
 import { layout, typography } from '@/tokens';
 import LatitudeSlider from './LatitudeSlider';
+import { styles } from './Prediction.styles';
 import PredictionCard from './PredictionCard';
 
 interface PredictionProps {
@@ -38,6 +39,10 @@ export default function Prediction({ instant, sliderRef }: PredictionProps): Rea
                     onDrag={setDraft}
                     onCommit={commit}
                 />
+                <View aria-hidden style={[layout.spread, styles.ends]}>
+                    <Text style={typography.small}>South</Text>
+                    <Text style={typography.small}>North</Text>
+                </View>
             </View>
             <PredictionCard instant={instant} latitudeDeg={draft ?? saved} />
         </>

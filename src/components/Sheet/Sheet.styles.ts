@@ -24,7 +24,7 @@ export const styles = StyleSheet.create({
         backgroundColor: colors.secondaryText,
     },
     body: { flex: 1 },
-    content: { gap: spacing.gap, paddingHorizontal: spacing.edge },
+    content: { gap: spacing.gap },
     // A browser keeps for itself any touch that it may scroll by. These leave it the vertical
     // ones, and at the top only those that move further into the content. They are on separate
     // views, so that a browser which does not know the second still obeys the first.

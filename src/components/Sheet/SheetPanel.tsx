@@ -1,5 +1,11 @@
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
-import { type GestureResponderEvent, ScrollView, StyleSheet, View } from 'react-native';
+import {
+    type GestureResponderEvent,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
     cancelAnimation,
@@ -11,6 +17,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/ModalLayer/Backdrop';
 import { useTiming } from '@/hooks/useTiming';
+import { clamp } from '@/maths';
 import { layout, sizes, spacing } from '@/tokens';
 import { styles } from './Sheet.styles';
 import { type SheetGestureHandlers, useSheetGestures } from './useSheetGestures';
@@ -45,6 +52,8 @@ export default function SheetPanel({
     onSwipe,
 }: SheetPanelProps): ReactElement {
     const insets = useSafeAreaInsets();
+    // A narrow phone gives up some margin, so that a row of seven days is still seven thumbs wide.
+    const margin = clamp((useWindowDimensions().width - 7 * sizes.target) / 2, 0, spacing.edge);
     const timing = useTiming(isOpen ? undefined : CLOSE_MS);
     const [isAtTop, setAtTop] = useState(true);
 
@@ -125,7 +134,10 @@ export default function SheetPanel({
                                     style={[
                                         styles.content,
                                         isAtTop && styles.scrollsOnlyOnward,
-                                        { paddingBottom: spacing.edge + insets.bottom },
+                                        {
+                                            paddingHorizontal: margin,
+                                            paddingBottom: spacing.edge + insets.bottom,
+                                        },
                                     ]}
                                 >
                                     {children}
