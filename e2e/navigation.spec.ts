@@ -20,7 +20,6 @@ for (const [year, month, date] of [
         await page.getByRole('tab', { name: 'Calendar' }).tap();
         await title(app).tap();
         await app.field('Year').tap();
-        await page.waitForTimeout(100);
         await page.keyboard.type(year);
         await app.id(`month-${month}`).tap();
         await app.cell(date).tap();
@@ -30,6 +29,14 @@ for (const [year, month, date] of [
         await expect(title(app)).toHaveText('January 2027');
     });
 }
+
+test('a click on the year selects it too', async ({ app, page }) => {
+    await launchAtCalendar(app);
+    await title(app).click();
+    await app.field('Year').click({ delay: 60 });
+    await page.keyboard.type('1969');
+    await expect(app.field('Year')).toHaveValue('1969');
+});
 
 test('a second tap on the tab returns to today, and a first does not', async ({ app }) => {
     await launchAtCalendar(app);
@@ -94,6 +101,42 @@ test('a bad year gets a message and moves nothing, and cancelling changes nothin
     }
 });
 
+test('under large text a refusal moves no month, and the year can be typed over', async ({
+    app,
+    page,
+}) => {
+    await launchAtCalendar(app);
+    await app.scaleText(1.8);
+    await title(app).tap();
+    await app.field('Year').tap();
+    await app.field('Year').fill('69');
+    const july = await app.id('month-7').boundingBox();
+    await app.id('month-7').tap();
+    await expect(page.getByRole('alert')).toBeVisible();
+    expect(await app.id('month-7').boundingBox()).toEqual(july);
+    await page.keyboard.type('1969\n');
+    await expect(title(app)).toHaveText('January 1969');
+});
+
+test('an arrow that reaches its limit hands the focus on', async ({ app }) => {
+    await launchAtCalendar(app, '1900-02-10T12:00Z');
+    await app.button('Previous month').press('Enter');
+    await expect(title(app)).toBeFocused();
+    await title(app).press('Enter');
+    await app.field('Year').fill('2099');
+    await app.button('Next year').press('Enter');
+    await expect(app.field('Year')).toBeFocused();
+});
+
+test('at 360 wide the longest title is whole, beside the word Today', async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await launchAtCalendar(app, '2027-09-10T12:00Z');
+    await page.waitForTimeout(300);
+    await expect(title(app)).toHaveText('September 2027');
+    await expect(app.button('Go to today')).toHaveText('Today');
+    expect((await centreOf(title(app))).y).toBe((await centreOf(app.button('Go to today'))).y);
+});
+
 test('double taps on the title and on a month act once', async ({ app, page }) => {
     await launchAtCalendar(app);
     await app.doubleTap(title(app));
@@ -115,6 +158,7 @@ for (const [width, scale, locale] of [
     [393, 1.8, 'en-GB'],
     [320, 1, 'en-GB'],
     [320, 2, 'en-GB'],
+    [360, 1, 'en-GB'],
     [360, 1, 'es-ES'],
     [390, 2, 'ar-EG'],
 ] as const) {

@@ -5,7 +5,8 @@ interface TextGaugeProps {
     onRoom: (room: number) => void;
 }
 
-const LINE_HEIGHT = 20;
+// Near the size of the text that it stands for, since Android enlarges small type the most.
+const LINE_HEIGHT = 16;
 
 const styles = StyleSheet.create({
     gauge: {

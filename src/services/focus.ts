@@ -1,8 +1,8 @@
 import type { RefObject } from 'react';
-import { AccessibilityInfo, type View } from 'react-native';
+import { AccessibilityInfo, type HostInstance } from 'react-native';
 
 /** Moves the screen reader's cursor to a view. */
-export function moveFocusTo(target: RefObject<View | null>): void {
+export function moveFocusTo(target: RefObject<HostInstance | null>): void {
     // The event goes out at once, but a new view is mounted only at the end of this task.
     setTimeout(() => {
         if (target.current) {

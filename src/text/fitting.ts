@@ -1,5 +1,5 @@
 /** A bold letter's width as a share of the type size, on the generous side. */
-const LETTER_WIDTH = 0.54;
+const LETTER_WIDTH = 0.53;
 
 export function widthOf(text: string, fontSize: number): number {
     // Chinese, Japanese and Korean characters are twice as wide.

@@ -17,7 +17,6 @@ export const styles = StyleSheet.create({
 
     notes: { flexDirection: 'row', minHeight: spacing.edge },
     noteLines: { fontSize: 13, lineHeight: 17 },
-    strut: { width: 0, opacity: 0 },
     // The target is a thumb high, though the line takes less room.
     hemisphere: { justifyContent: 'center', marginVertical: -spacing.gap },
 

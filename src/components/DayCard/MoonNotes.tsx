@@ -19,14 +19,14 @@ export default function MoonNotes({ notes }: MoonNotesProps): ReactElement {
     return (
         <View style={styles.notes}>
             {gauge}
-            {!isCrowded && (
-                <Text aria-hidden style={[styles.noteLines, styles.strut]}>
-                    {THREE_LINES}
-                </Text>
-            )}
             <Text testID="day-card-notes" style={[typography.note, styles.noteLines, styles.fill]}>
                 {notes.join('\n')}
             </Text>
+            {!isCrowded && (
+                <Text aria-hidden style={styles.noteLines}>
+                    {THREE_LINES}
+                </Text>
+            )}
         </View>
     );
 }

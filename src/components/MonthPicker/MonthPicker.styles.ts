@@ -1,18 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/tokens';
 
-const GAP = 8;
-
 export const styles = StyleSheet.create({
     header: { flex: 1 },
-    row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
     fill: { flex: 1 },
-    today: { marginRight: 'auto' },
-    besideCaret: { marginRight: 20 },
+    today: { marginRight: 'auto', paddingHorizontal: spacing.gap },
+    // The caret's corners reach past its box.
+    title: { paddingRight: 2 },
+    besideCaret: { marginRight: 16 },
     caret: {
         width: 9,
         height: 9,
-        marginRight: 3,
         marginBottom: 4,
         borderRightWidth: 2,
         borderBottomWidth: 2,
@@ -37,9 +36,10 @@ export const styles = StyleSheet.create({
         textAlign: 'center',
     },
     badYear: { borderColor: colors.wrong },
-    problem: { color: colors.wrong },
+    message: { flexDirection: 'row' },
+    problem: { flex: 1, textAlign: 'center', color: colors.wrong },
 
-    months: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+    months: { flexDirection: 'row', flexWrap: 'wrap', margin: -3, marginTop: -8 },
     monthPlace: { padding: 3 },
     month: { flexGrow: 1, paddingHorizontal: 0 },
 });

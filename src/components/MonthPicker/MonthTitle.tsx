@@ -25,7 +25,7 @@ export default function MonthTitle({ year, month, ref, onPress }: MonthTitleProp
                     testID="go-to-month"
                     aria-label={`${titles[0]}, go to month`}
                     onPress={onPress}
-                    style={styles.row}
+                    style={[styles.row, styles.title]}
                 >
                     <Text numberOfLines={1} style={[typography.title, layout.shrink]}>
                         {firstThatFits(titles, room, typography.title.fontSize)}

@@ -4,7 +4,7 @@ import { discShapeOf } from '@/almanac/discShape';
 import { colors } from '@/tokens';
 import type { Hemisphere } from '@/types/moon';
 
-export interface PlacedDisc {
+interface PlacedDisc {
     /** Its centre. */
     x: number;
     y: number;
