@@ -29,10 +29,13 @@ export default defineConfig({
         actionTimeout: 20_000,
         launchOptions: { executablePath, args: ['--disable-quic'] },
     },
-    webServer: { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
+    webServer: ['dist', 'build/baseline'].filter(existsSync).map((folder, index) => ({
+        command: `sirv ${folder} --host 127.0.0.1 --port ${port + index} --dev --quiet`,
+        port: port + index,
+    })),
     projects: [
         { name: 'checks', testDir: 'e2e' },
-        { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 900_000 },
+        { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_800_000 },
         { name: 'artwork', testDir: 'scripts', testMatch: 'artwork.ts' },
     ],
 });
