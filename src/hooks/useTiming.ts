@@ -7,10 +7,10 @@ function easeOut(progress: number): number {
     return 1 - (1 - Math.max(0, progress)) ** 3;
 }
 
-const JUMP: WithTimingConfig = { reduceMotion: ReduceMotion.Always };
+const JUMP: WithTimingConfig = { duration: 0, reduceMotion: ReduceMotion.Always };
 
 /** The timing of every animation. */
-export function useTiming(duration: number = 180): WithTimingConfig {
+export function useTiming(duration: number = 160): WithTimingConfig {
     const isReduced = useIsMotionReduced();
     return isReduced ? JUMP : { duration, easing: easeOut, reduceMotion: ReduceMotion.Never };
 }

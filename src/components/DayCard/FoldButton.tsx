@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, Text, type TextStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { type StyleProp, Text, type TextStyle, type ViewStyle } from 'react-native';
+import Animated, { type CSSStyle } from 'react-native-reanimated';
 import Tappable from '@/components/Button/Tappable';
 import Icon from '@/components/Icon/Icon';
 import { useTiming } from '@/hooks/useTiming';
@@ -20,17 +20,17 @@ export default function FoldButton({
     isOpen,
     onToggle,
 }: FoldButtonProps): ReactElement {
-    const timing = useTiming();
-    const turn = useSharedValue(0);
-    const turning = useAnimatedStyle(() => ({ transform: [{ rotate: `${turn.get()}deg` }] }));
-
-    function toggle(): void {
-        turn.set(withTiming(isOpen ? 0 : 180, timing));
-        onToggle();
-    }
-
+    const turning: CSSStyle<ViewStyle> = {
+        transform: [{ rotate: isOpen ? '180deg' : '0deg' }],
+        transitionProperty: 'transform',
+        transitionDuration: useTiming().duration,
+    };
     return (
-        <Tappable aria-expanded={isOpen} onPress={toggle} style={[styles.row, styles.tappableRow]}>
+        <Tappable
+            aria-expanded={isOpen}
+            onPress={onToggle}
+            style={[styles.row, styles.tappableRow]}
+        >
             <Text style={[typography.body, styles.fill, textStyle]}>{text}</Text>
             <Animated.View style={turning}>
                 <Icon

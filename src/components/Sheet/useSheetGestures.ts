@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
     type ComposedGesture,
     Gesture,
@@ -8,6 +9,7 @@ import { type SharedValue, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTiming } from '@/hooks/useTiming';
 import { cancelPress } from '@/services/presses';
+import { forgetGestures } from './forgetGestures';
 
 export interface SheetGestureHandlers {
     onRequestClose: () => void;
@@ -47,6 +49,7 @@ export function useSheetGestures(
     const timing = useTiming();
     const pull = useSharedValue(0);
     const sway = useSharedValue(0);
+    useEffect(() => forgetGestures, []);
 
     const drag = (testId: string): PanGesture =>
         Gesture.Pan()
