@@ -29,10 +29,18 @@ export default defineConfig({
         actionTimeout: 20_000,
         launchOptions: { executablePath, args: ['--disable-quic'] },
     },
-    webServer: ['dist', 'build/baseline'].filter(existsSync).map((folder, index) => ({
-        command: `sirv ${folder} --host 127.0.0.1 --port ${port + index} --dev --quiet`,
-        port: port + index,
-    })),
+    webServer: [
+        { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
+        // The benchmark builds release 1.0.0 here, to compare with.
+        ...(existsSync('build/baseline')
+            ? [
+                  {
+                      command: `sirv build/baseline --host 127.0.0.1 --port ${port + 1} --dev --quiet`,
+                      port: port + 1,
+                  },
+              ]
+            : []),
+    ],
     projects: [
         { name: 'checks', testDir: 'e2e' },
         { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_800_000 },
