@@ -92,6 +92,16 @@ describe('changing day', () => {
             expect(lastScroll()).toBe(0);
         });
 
+        test('a card opened later does not inherit the position', async () => {
+            await app.press('Close');
+            await app.finishClosing();
+            await app.openCard('2027-01-22');
+            act(() => app.modal().props.onShow());
+            await app.press(/, Mon 25,/);
+            layOutMoon(240);
+            expect(lastScroll()).toBe(0);
+        });
+
         test('the strip stays put, even if the part above it shrinks', async () => {
             await app.press(/, Mon 25,/);
             expect(lastScroll()).toBeUndefined();

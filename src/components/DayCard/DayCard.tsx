@@ -68,10 +68,14 @@ export default function DayCard({
         setShiftCount((count) => count + 1);
     }
 
-    function jumpTo(other: EpochDay): void {
-        onChoose(other);
+    function startAtTop(): void {
         showFigures();
         moveFocusTo(titleRef);
+    }
+
+    function jumpTo(other: EpochDay): void {
+        onChoose(other);
+        startAtTop();
         guardShift();
     }
 
@@ -82,7 +86,7 @@ export default function DayCard({
             isOpen={isOpen}
             scrollRef={scrollRef}
             preferredHeight={CARD_HEIGHT}
-            onShow={() => moveFocusTo(titleRef)}
+            onShow={startAtTop}
             onRequestClose={onClose}
             onHidden={onHidden}
             onSwipe={step}

@@ -35,6 +35,7 @@ export function useCardScroll(): CardScroll {
         },
         showFigures() {
             heldBelowMoon.current = null;
+            offset.current = 0;
             scrollTo(0);
         },
         holdStrip() {
