@@ -74,9 +74,7 @@ export const HIGHLANDS: readonly Shore[] = [
         const bearing = 10 * step;
         return bearing < 180 ? [90 - bearing, 90] : [bearing - 270, -90];
     }).flat(),
-    // prettier-ignore
-    [-34, -11, -22, -22, -23, -24, -36, -20, -44, -26, -51, -34, -52, -22, -58, -19, -55, -8, -52, 6,
-     -44, 4, -27, 20, -26, 18, -36, 0, -27, 0],
+    rays(-43, -11, 6),
     rays(-32, 54, 6),
     rays(10, -20, 5),
 ];
