@@ -17,13 +17,15 @@ function chooseLocale(): string | undefined {
         : 'en-GB';
 }
 
-const locale = chooseLocale();
+// Chosen on first use, since the first screen shows no date in words.
+let chosen: { locale: string | undefined } | undefined;
 
 /** Formatters are slow to make, so each is made once, when first used. */
 export function dateFormat(fields: Intl.DateTimeFormatOptions): DateFormat {
     let formatter: Intl.DateTimeFormat | undefined;
     return (day) => {
-        formatter ??= new Intl.DateTimeFormat(locale, { ...GREGORIAN, ...fields });
+        chosen ??= { locale: chooseLocale() };
+        formatter ??= new Intl.DateTimeFormat(chosen.locale, { ...GREGORIAN, ...fields });
         return formatter.format(noonOf(day));
     };
 }

@@ -21,7 +21,7 @@ const RADIUS = 500;
 /** The shore as seen from the Earth, moved outwards by `spread` but never past the rim. */
 function project(shore: Shore, spread: number): Point[] {
     const points = Array.from({ length: shore.length / 2 }, (_, index) => {
-        const [latitude, longitude] = shore.slice(2 * index);
+        const [latitude, longitude] = shore.slice(2 * index, 2 * index + 2);
         return {
             x: RADIUS * cosDeg(latitude) * cosDeg(longitude - 90),
             y: -RADIUS * cosDeg(latitude - 90),
