@@ -31,11 +31,11 @@ export default defineConfig({
     },
     webServer: [
         { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
-        // The benchmark builds release 1.0.0 here, to compare with.
-        ...(existsSync('build/baseline')
+        // The benchmark builds release 1.1.0 here, to compare with.
+        ...(existsSync('build/1.1.0')
             ? [
                   {
-                      command: `sirv build/baseline --host 127.0.0.1 --port ${port + 1} --dev --quiet`,
+                      command: `sirv build/1.1.0 --host 127.0.0.1 --port ${port + 1} --dev --quiet`,
                       port: port + 1,
                   },
               ]

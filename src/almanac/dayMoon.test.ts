@@ -1,8 +1,8 @@
 import { FIRST, holdsOnAnyCard, LAST, localDayByDate, noonMs } from '@test/anyCard';
 import { WORKED_DAYS } from '@test/cases';
-import { bandFor, byFormula, DAY_MS, enginePercent, epochDay } from '@test/oracle';
+import { bandFor, byFormula, DAY_MS, engineEvents, enginePercent, epochDay } from '@test/oracle';
 import { moonStateAt, nextPhaseEvents } from '.';
-import { dayMoonOf, phasesAfter, skyPercentAt } from './dayMoon';
+import { dayMoonOf, fullestNightFor, phasesAfter, skyPercentAt } from './dayMoon';
 import { nameOfEvent } from './phaseNames';
 
 const nameOn = (day: number) => moonStateAt(new Date(noonMs(day))).phaseName;
@@ -64,6 +64,20 @@ test("the sky's percent is astronomy-engine's, and is noticeable from a gap of 5
         expect(Math.abs(skyPercentAt(new Date(noonMs(day))) - expected)).toBeLessThan(0.05);
         expect(Math.abs(skyPercent - expected)).toBeLessThan(0.55);
         expect(isSkyNoticeable).toBe(Math.abs(skyPercent - byFormula(noonMs(day)).percent) > 4);
+    });
+});
+
+test("the fullest night is on each Full Moon card and on its own date's, and on no other", () => {
+    holdsOnAnyCard((day, zone) => {
+        const full = engineEvents(noonMs(day - 3), noonMs(day + 3)).find(
+            ({ kind }) => kind === 'Full',
+        );
+        // The two sources can differ by a minute, and so on either side of midnight.
+        const allowed = [-120_000, 120_000].map((error) => {
+            const night = full && localDayByDate(full.ms + error - DAY_MS / 2);
+            return night === day || nameOn(day) === 'Full Moon' ? night : null;
+        });
+        expect(allowed).toContain(fullestNightFor(day, zone));
     });
 });
 

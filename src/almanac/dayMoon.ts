@@ -1,6 +1,6 @@
 // The moon's half of the day card.
 import { getMoonIllumination } from 'suncalc';
-import { isDayInRange, noonOf } from '@/calendar/days';
+import { isDayInRange, MS_PER_DAY, noonOf } from '@/calendar/days';
 import { localDayOf, nearestMinuteOf, UTC } from '@/calendar/localTime';
 import type { EpochDay, Zone } from '@/types/calendar';
 import type { ComingPhase, DayMoon } from '@/types/dayCard';
@@ -33,6 +33,20 @@ export function dayMoonOf(day: EpochDay): DayMoon {
         isSkyNoticeable: Math.abs(skyPercent - moon.illuminationPct) >= NOTICEABLE_POINTS,
         namingEvent: namingEventOf(day),
     };
+}
+
+/**
+ * The date on which the night nearest to a full moon begins, if this day's card names it: a Full
+ * Moon's card does, and so does that date's own, which in the west can bear another name.
+ */
+export function fullestNightFor(day: EpochDay, zone: Zone): EpochDay | null {
+    // Either way, the full moon is within two days of the day's noon.
+    const [{ kind, instantUtc }] = nextPhaseEvents(noonOf(day - 2), 1);
+    if (kind !== 'Full') {
+        return null;
+    }
+    const night = localDayOf(new Date(Date.parse(instantUtc) - MS_PER_DAY / 2), zone);
+    return night === day || namingEventOf(day)?.kind === 'Full' ? night : null;
 }
 
 /** One of each principal phase, after the event that names the day or else after its noon. */

@@ -1,6 +1,6 @@
-import { holdsOnAnyCard, localDayByDate, noonMs } from '@test/anyCard';
-import { byFormula, crestNear } from '@test/oracle';
-import { seasonFrom, springDaysFrom, tideWeekAround } from './dayTides';
+import { FIRST, holdsOnAnyCard, LAST, localDayByDate, noonMs } from '@test/anyCard';
+import { byFormula, crestNear, DAY_MS } from '@test/oracle';
+import { openingDayOf, seasonFrom, shoreTidesOn, springDaysFrom, tideWeekAround } from './dayTides';
 
 const level = (day: number) => byFormula(noonMs(day)).unrounded;
 
@@ -55,5 +55,44 @@ test('a season starts with the rows, runs for six months, and knows its highest 
         expect(highest).toBe(
             Math.round(Math.max(...days.map((_, later) => level(springs[0].peakDay + later)))),
         );
+    });
+});
+
+test('the shore word is "biggest" on exactly the underlined days', () => {
+    holdsOnAnyCard((day, zone) => {
+        const springs = springsByFormula(day - 9, day + 6);
+        for (const tide of tideWeekAround(day, zone)) {
+            const isOfThree = springs.some(
+                ({ firstDay, lastDay }) => tide.day >= firstDay && tide.day <= lastDay,
+            );
+            expect([tide.isBiggest, shoreTidesOn(tide.day, zone) === 'biggest']).toEqual([
+                isOfThree,
+                isOfThree,
+            ]);
+        }
+    });
+});
+
+test('on other days it follows the band of 36 hours before local noon', () => {
+    holdsOnAnyCard((day, zone) => {
+        const localNoon = new Date(1970, 0, 1 + day, 12).getTime();
+        const { band } = byFormula(localNoon - 1.5 * DAY_MS);
+        expect(shoreTidesOn(day, zone)).toBe(
+            tideWeekAround(day, zone)[3].isBiggest
+                ? 'biggest'
+                : { Neap: 'small', Moderate: 'medium', Spring: 'large' }[band],
+        );
+    });
+});
+
+test('a row opens its middle day, or else another of its three, if any has a card', () => {
+    holdsOnAnyCard((day, zone) => {
+        for (const { firstDay, lastDay } of seasonFrom(day, zone).springs) {
+            const withCard = [firstDay + 1, firstDay, lastDay].find(
+                (each) => each >= FIRST && each <= LAST,
+            );
+            const opened = openingDayOf(firstDay, lastDay);
+            expect(opened >= FIRST && opened <= LAST ? opened : undefined).toBe(withCard);
+        }
     });
 });

@@ -1,15 +1,25 @@
 // The tide's half of the day card.
-import { dateOfDay, dayOfDate, dayOfIsoDate, noonOf } from '@/calendar/days';
-import { localDayOf } from '@/calendar/localTime';
+import { dateOfDay, dayOfDate, dayOfIsoDate, FIRST_DAY, LAST_DAY, noonOf } from '@/calendar/days';
+import { instantsAtWall, localDayOf } from '@/calendar/localTime';
+import { clamp } from '@/maths';
 import type { EpochDay, Zone } from '@/types/calendar';
-import type { SpringDays, TideDay } from '@/types/dayCard';
+import type { ShoreTides, SpringDays, TideDay } from '@/types/dayCard';
+import type { TideBand } from '@/types/moon';
+import { julianDayAt } from './instants';
 import { moonStateAt } from './moonState';
 import { nextSpringTides } from './springTides';
+import { bandOf, SEA_LAG_DAYS, unroundedCoefficient } from './tide';
 
 const WEEK_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
 
 /** More than six months can hold. */
 const SEASON_COUNT = 14;
+
+const SHORE_TIDES: Record<TideBand, ShoreTides> = {
+    Neap: 'small',
+    Moderate: 'medium',
+    Spring: 'large',
+};
 
 /** The first `count` spring tides whose three days have not ended before `day`. */
 export function springDaysFrom(day: EpochDay, zone: Zone, count: number): SpringDays[] {
@@ -22,6 +32,22 @@ export function springDaysFrom(day: EpochDay, zone: Zone, count: number): Spring
         })
         .filter(({ lastDay }) => lastDay >= day)
         .slice(0, count);
+}
+
+/** The middle one of a spring tide's three days, or else the nearest of them to the almanac's range. */
+export function openingDayOf(firstDay: EpochDay, lastDay: EpochDay): EpochDay {
+    return clamp(clamp(firstDay + 1, FIRST_DAY, LAST_DAY), firstDay, lastDay);
+}
+
+/** How big a day's tides are likely to be, once the sea's delay is allowed for. */
+export function shoreTidesOn(day: EpochDay, zone: Zone): ShoreTides {
+    const [{ firstDay }] = springDaysFrom(day, zone, 1);
+    if (day >= firstDay) {
+        return 'biggest';
+    }
+    const [localNoon] = instantsAtWall(noonOf(day).getTime(), zone);
+    const earlier = unroundedCoefficient(julianDayAt(localNoon.getTime()) - SEA_LAG_DAYS);
+    return SHORE_TIDES[bandOf(Math.round(earlier))];
 }
 
 /** Those that peak within six months of `day`, and the highest of their coefficients. */

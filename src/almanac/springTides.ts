@@ -3,10 +3,7 @@ import type { EpochDay } from '@/types/calendar';
 import type { SpringTide } from '@/types/moon';
 import { checkCount, checkedMs, julianDayAt, msAtJulianDay } from './instants';
 import { halfMonthAt, julianDayOfHalfMonth, SYNODIC_MONTH_DAYS } from './meanMonth';
-import { unroundedCoefficient } from './tide';
-
-/** How long the sea takes to follow the coefficient's crest, at a typical harbour. */
-const SEA_LAG_DAYS = 1.5;
+import { SEA_LAG_DAYS, unroundedCoefficient } from './tide';
 
 const SLOPE_STEP_DAYS = 0.01;
 const CREST_PASSES = 4;

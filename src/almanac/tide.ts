@@ -6,6 +6,9 @@ export const COEFFICIENT_MIN = 40;
 export const COEFFICIENT_MAX = 120;
 const COEFFICIENT_SPAN = COEFFICIENT_MAX - COEFFICIENT_MIN;
 
+/** How long the sea takes to follow the coefficient, at a typical harbour. */
+export const SEA_LAG_DAYS = 1.5;
+
 const PERIGEE_JULIAN_DAY = 2451562.2;
 const ANOMALISTIC_MONTH_DAYS = 27.55455;
 const TURN = 2 * Math.PI;

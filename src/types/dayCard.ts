@@ -25,6 +25,8 @@ export interface TideDay {
     isBiggest: boolean;
 }
 
+export type ShoreTides = 'small' | 'medium' | 'large' | 'biggest';
+
 /** A spring tide in one zone. */
 export interface SpringDays {
     firstDay: EpochDay;
