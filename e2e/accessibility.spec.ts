@@ -33,7 +33,7 @@ test('the card is a named modal dialog with spoken values, and announces a new d
         app.button(/^Coefficient 107, Tue 19, Spring, Tuesday,? 19 January 2027$/),
     ).toBeVisible();
     await expect(dialog.getByRole('status')).toHaveText(
-        /^Friday,? 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring.$/,
+        /^Friday,? 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring. At the shore: biggest tides likely.$/,
     );
 });
 
@@ -79,20 +79,20 @@ for (const reducedMotion of ['reduce', 'no-preference'] as const) {
     });
 }
 
-test('the name, percent, coefficient and caption show unscrolled at 360×640', async ({
+test('the name, percent, coefficient, caption and shore line show unscrolled at 360×640', async ({
     app,
     page,
 }) => {
     await page.setViewportSize({ width: 360, height: 640 });
     await app.launchAtCard('2027-08-08');
-    for (const part of ['name', 'percent', 'coefficient']) {
+    for (const part of ['name', 'percent', 'coefficient', 'shore']) {
         await expect(app.id(`day-card-${part}`)).toBeInViewport({ ratio: 1 });
     }
     await expect(app.card.getByText(CAPTION)).toBeInViewport({ ratio: 1 });
     expect((await app.card.boundingBox())!.y).toBeGreaterThanOrEqual(44);
 });
 
-/** Text that is cut off or overlaps other text, and targets that are too small for a thumb. */
+/** Text that is cut off or overlaps other text, and targets that are too small for a thumb or cover other text. */
 function layoutFaults(page: Page) {
     return page.evaluate(() => {
         const scope = document.querySelector('[role=dialog]') ?? document.body;
@@ -146,7 +146,19 @@ function layoutFaults(page: Page) {
             }
         }
         for (const target of shown('button, input, [role=tab]')) {
-            const { width, height } = target.getBoundingClientRect();
+            const { width, height, top, bottom, left, right } = target.getBoundingClientRect();
+            for (const { element, name, box, scroller } of texts) {
+                const isUnder =
+                    Math.min(box.right, right) - Math.max(box.left, left) > 1 &&
+                    Math.min(box.bottom, bottom) - Math.max(box.top, top) > 1;
+                if (
+                    isUnder &&
+                    name!.trim() &&
+                    !target.contains(element) &&
+                    scroller === scrollerOf(target)
+                )
+                    faults.push(`under a target: ${name}`);
+            }
             if (height < 43.9 || width < 43.9)
                 faults.push(`small: ${target.textContent} ${width}×${height}`);
         }

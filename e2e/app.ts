@@ -105,7 +105,7 @@ export class App {
     async drag(
         from: Point,
         by: Point,
-        { ms = 500, steps = 10, beforeRelease = async () => {}, end = 'touchEnd' } = {},
+        { ms = 500, steps = 10, restMs = 0, beforeRelease = async () => {}, end = 'touchEnd' } = {},
     ) {
         const session = await this.page.context().newCDPSession(this.page);
         const start = Date.now();
@@ -113,10 +113,11 @@ export class App {
             const point = { x: from.x + by.x * share, y: from.y + by.y * share };
             const touchPoints = type === end ? [] : [point];
             // Given times set the speed, however busy the machine is.
-            const timestamp = (start + ms * share) / 1000;
+            const timestamp = (start + (share && restMs) + ms * share) / 1000;
             await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
         };
         await touch('touchStart', 0);
+        await this.page.waitForTimeout(restMs);
         for (let step = 1; step <= steps; step++) {
             await touch('touchMove', step / steps);
         }

@@ -1,8 +1,10 @@
 import {
+    FULLEST_NIGHTS,
     localMinutesFrom,
     plain,
     TRICKY_CARDS,
     WORKED_DAYS,
+    WORKED_SHORE_LINES,
     WORKED_SPRING_TIDES,
 } from '../test/cases';
 import { type App, centreOf, expect, test } from './app';
@@ -46,6 +48,27 @@ for (const { date, zone, rows } of WORKED_SPRING_TIDES) {
     });
 }
 
+for (const { date, zone, line } of WORKED_SHORE_LINES) {
+    test.describe(() => {
+        test.use({ timezoneId: zone });
+        test(`worked shore line on ${date} in ${zone}`, async ({ app }) => {
+            await app.launchAtCard(date);
+            await expect(app.id('day-card-shore')).toHaveText(line);
+        });
+    });
+}
+
+for (const { date, zone, night } of FULLEST_NIGHTS) {
+    test.describe(() => {
+        test.use({ timezoneId: zone });
+        test(`the fullest night on ${date} in ${zone}`, async ({ app }) => {
+            await app.launchAtCard(date);
+            const notes = plain(await app.id('day-card-notes').innerText());
+            expect(/Fullest night: (.*)/.exec(notes)?.[1]).toBe(night);
+        });
+    });
+}
+
 test.describe(() => {
     test.use({ locale: 'en-US', timezoneId: 'America/New_York' });
     test('in en-US the month comes before the day, and times are by the 12-hour clock', async ({
@@ -53,7 +76,7 @@ test.describe(() => {
     }) => {
         await app.launchAtCard('2027-01-22');
         await expect(app.id('day-card-date')).toHaveText('Fri, January 22, 2027');
-        await expect(app.id('day-card-notes')).toContainText(/ 7:1[78] AM\syour time/);
+        await expect(app.id('day-card-notes')).toContainText(/ 7:1[78]\u00A0AM\syour time/);
     });
 });
 

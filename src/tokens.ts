@@ -78,6 +78,6 @@ export const layout = StyleSheet.create({
         justifyContent: 'space-between',
         columnGap: spacing.gap,
     },
-    shrink: { flexShrink: 1 },
+    shrink: { flexShrink: 1, minWidth: 0 },
     centredText: { textAlign: 'center' },
 });

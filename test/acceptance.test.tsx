@@ -36,7 +36,7 @@ test('3. Coefficient range', async () => {
         const coefficient = Number(app.textOfId('day-card-coefficient'));
         expect(coefficient).toBeGreaterThanOrEqual(40);
         expect(coefficient).toBeLessThanOrEqual(120);
-        expect(app.textOfId('day-card-band').split(' ')[0]).toBe(bandFor(coefficient));
+        expect(app.textOfId('day-card-band')).toBe(bandFor(coefficient));
         await app.press('Close');
         await app.wait(500);
         await app.press('Next month');

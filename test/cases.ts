@@ -13,17 +13,42 @@ export const WORKED_DAYS = ([
     { date, name, percent, skyPercent, coefficient, band, eventName, eventAt }
 ));
 
-// A card, its zone, and its first two spring tides: their three days, peak and peak day.
+// A card, its zone, and its first two spring tides: their three days and their peak.
 // prettier-ignore
 export const WORKED_SPRING_TIDES = ([
-    ['2027-01-06', 'Europe/London', ['Fri 8 Jan – Sun 10 Jan', 96, 'Thu 7 Jan'], ['Fri 22 Jan – Sun 24 Jan', 119, 'Fri 22 Jan']],
-    ['2027-01-24', 'Europe/London', ['Fri 22 Jan – Sun 24 Jan', 119, 'Fri 22 Jan'], ['Sun 7 Feb – Tue 9 Feb', 98, 'Sun 7 Feb']],
-    ['2027-01-25', 'Europe/London', ['Sun 7 Feb – Tue 9 Feb', 98, 'Sun 7 Feb'], ['Sat 20 Feb – Mon 22 Feb', 117, 'Sat 20 Feb']],
-    ['2027-01-25', 'Pacific/Auckland', ['Sat 23 Jan – Mon 25 Jan', 119, 'Fri 22 Jan'], ['Mon 8 Feb – Wed 10 Feb', 98, 'Sun 7 Feb']],
-    ['2100-12-31', 'UTC', ['Fri 31 Dec – Sun 2 Jan 2101', 117, 'Thu 30 Dec'], ['Sun 16 Jan – Tue 18 Jan 2101', 103, 'Sun 16 Jan']],
+    ['2027-01-06', 'Europe/London', ['Fri 8 Jan – Sun 10 Jan', 96], ['Fri 22 Jan – Sun 24 Jan', 119]],
+    ['2027-01-24', 'Europe/London', ['Fri 22 Jan – Sun 24 Jan', 119], ['Sun 7 Feb – Tue 9 Feb', 98]],
+    ['2027-01-25', 'Europe/London', ['Sun 7 Feb – Tue 9 Feb', 98], ['Sat 20 Feb – Mon 22 Feb', 117]],
+    ['2027-01-25', 'Pacific/Auckland', ['Sat 23 Jan – Mon 25 Jan', 119], ['Mon 8 Feb – Wed 10 Feb', 98]],
+    ['2100-12-31', 'UTC', ['Fri 31 Dec – Sun 2 Jan 2101', 117], ['Sun 16 Jan – Tue 18 Jan 2101', 103]],
 ] as const).map(([date, zone, ...rows]) => (
-    { date, zone, rows: rows.map(([days, peak, on]) => `${days} Coefficient peaks at ${peak} on ${on}`) }
+    { date, zone, rows: rows.map((row) => row.join(' ')) }
 ));
+
+// prettier-ignore
+export const WORKED_SHORE_LINES = ([
+    ['2027-01-09', 'Europe/Paris', 94, 'biggest'],
+    ['2027-01-16', 'Europe/Paris', 73, 'small'],
+    ['2027-01-18', 'Europe/Paris', 98, 'medium'],
+    ['2027-01-21', 'Europe/Paris', 118, 'large'],
+    ['2027-01-28', 'Europe/Paris', 68, 'medium'],
+    ['2027-01-14', 'America/Los_Angeles', 61, 'medium'],
+    ['1900-01-01', 'UTC', 116, 'large'],
+    // Brest's published coefficients that day are 74 and 78.
+    ['2026-08-27', 'Europe/Paris', null, 'medium'],
+] as const).map(([date, zone, coefficient, word]) => (
+    { date, zone, coefficient, line: `At the shore: ${word} tides likely` }
+));
+
+// A card, its zone, its name, and the fullest night if it names one.
+// prettier-ignore
+export const FULLEST_NIGHTS = ([
+    ['2022-03-17', 'Europe/Berlin', 'Full Moon', 'Thu 17 Mar'],
+    ['2022-03-18', 'Europe/Berlin', 'Full Moon', 'Thu 17 Mar'],
+    ['2027-07-18', 'Australia/Sydney', 'Full Moon', 'Sun 18 Jul'],
+    ['2027-01-21', 'America/Los_Angeles', 'Waxing Gibbous', 'Thu 21 Jan'],
+    ['2027-01-21', 'Europe/Berlin', 'Waxing Gibbous', undefined],
+] as const).map(([date, zone, name, night]) => ({ date, zone, name, night }));
 
 /** Without icons, line breaks, or the comma after a weekday, on which ICU's versions differ. */
 export const plain = (text: string) =>
@@ -112,6 +137,6 @@ export const TRICKY_CARDS = [
         date: '2026-05-10',
         name: 'Last Quarter',
         percent: '36%',
-        note: 'The real moon is nearer 44%',
+        note: 'In the sky then: 44% lit',
     },
 ];

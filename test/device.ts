@@ -1,5 +1,10 @@
-// What a phone's settings and engine make of Intl and expo-localization.
-const DEFAULT_DEVICE = { locale: 'en-GB', uses24hourClock: true, isHermes: false };
+// What a phone's settings and engine make of Intl, expo-localization and layout.
+const DEFAULT_DEVICE = {
+    locale: 'en-GB',
+    uses24hourClock: true,
+    isHermes: false,
+    topOf: (_props) => 0,
+};
 
 /** Formatters are made once, so a test that changes the locale must also load the app afresh. */
 export const device = { ...DEFAULT_DEVICE };

@@ -54,11 +54,7 @@ export const eventRows = () => screen.getAllByTestId('event-row').map(textOf);
 export const rows = (testId: string) =>
     screen.getAllByTestId(testId).map((row) => plain(textOf(row)));
 export const cardDate = () =>
-    plain(
-        screen
-            .getByRole('heading', { name: /12:00 UTC/ })
-            .props['aria-label'].split('. Figures')[0],
-    );
+    plain(screen.getByRole('heading', { name: /12:00 UTC/ }).props['aria-label'].split('. At ')[0]);
 export const discLabel = () => screen.getByRole('img').props['aria-label'];
 
 /** Read from the drawing itself: the sweep flag of the lit half's arc. */
@@ -105,8 +101,8 @@ export async function layOutText(scale: number, width: number) {
 export const modal = () => screen.UNSAFE_getAllByType(Modal).at(-1)!;
 
 /** Lets a closing modal go. iOS then reports its dismissal, which Android does not. */
-export async function finishClosing() {
-    await wait(500);
+export async function finishClosing(ms = 500) {
+    await wait(ms);
     if (Platform.OS === 'ios') act(() => modal().props.onDismiss());
     await wait(50);
 }

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
+import { View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
+import { device } from './device';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
@@ -23,6 +25,11 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker', () =>
     mockNativePicker(),
 );
+
+// Jest lays nothing out, so a test says where the views that the app measures are.
+View.prototype.getBoundingClientRect = function () {
+    return { top: device.topOf(this.props) };
+};
 
 setUpTests();
 

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import Snackbar from '@/components/Snackbar/Snackbar';
 import { loadSettings, useSettings } from '@/stores/settings';
 import { colors, layout } from '@/tokens';
@@ -33,6 +34,7 @@ export default function App(): ReactElement {
                 </ErrorBoundary>
                 <Snackbar />
             </SafeAreaProvider>
+            <DoubleTapGuard />
         </View>
     );
 }

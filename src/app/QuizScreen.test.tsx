@@ -29,7 +29,7 @@ test('a double tap scores and vibrates once, even before the buttons have locked
     const vibrate = jest.spyOn(Vibration, 'vibrate');
     await startQuiz();
     const option = app.quizOption(true);
-    await act(async () => [1, 2].forEach(() => fireEvent.press(option)));
+    await act(async () => [1, 2].forEach(() => fireEvent.press(option, { nativeEvent: {} })));
     await app.wait(5000);
     expect([shows('Round 2/10'), shows('Score: 1')]).toEqual([true, true]);
     expect(vibrate).toHaveBeenCalledTimes(1);
@@ -124,7 +124,7 @@ test("the screen reader's focus is sent in a later task than the one that mounts
     await app.launch();
     await app.goTo('Quiz');
     jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
-    fireEvent.press(app.button('Start'));
+    fireEvent.press(app.button('Start'), { nativeEvent: {} });
     expect([shows('Round 1/10'), app.lastFocused()]).toEqual([true, undefined]);
     await app.wait(0);
     expect(app.lastFocused().testID).toBe('quiz-question');

@@ -1,8 +1,17 @@
 let press: { target: Node; isCancelled: boolean } | null = null;
 
+function dropIfStray(event: MouseEvent): void {
+    // A click by keyboard or screen reader has a count of 0, and no press of its own.
+    if (event.detail > 0 && press && (press.isCancelled || !press.target.isConnected)) {
+        event.preventDefault();
+        event.stopPropagation();
+    }
+}
+
 /**
  * A browser clicks whatever is under a finger when it lifts, even if that was not there when it
- * came down. This drops such a click, and one that ends a cancelled press.
+ * came down. This drops such a click, and one that ends a cancelled press. The mouse press
+ * that it makes up with the click goes too, or it would move a slider.
  */
 export function ignoreStrayClicks(): void {
     window.addEventListener(
@@ -10,13 +19,11 @@ export function ignoreStrayClicks(): void {
         ({ target }) => (press = { target: target as Node, isCancelled: false }),
         true,
     );
+    window.addEventListener('mousedown', dropIfStray, true);
     window.addEventListener(
         'click',
         (click) => {
-            // A click by keyboard or screen reader has a count of 0, and no press of its own.
-            if (click.detail > 0 && press && (press.isCancelled || !press.target.isConnected)) {
-                click.stopPropagation();
-            }
+            dropIfStray(click);
             press = null;
         },
         true,

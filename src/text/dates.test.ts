@@ -1,7 +1,7 @@
 import { plain } from '@test/cases';
 import { DAY_MS } from '@test/oracle';
 import { readClock } from '@/services/clock';
-import { localMomentText, timeText, utcText } from './dates';
+import { localMomentOf, nearbyDaysText, timeText, utcText } from './dates';
 
 test.each([
     ['2027-01-22T12:17:29.999Z', '2027-01-22 12:17 UTC'],
@@ -18,16 +18,16 @@ test.each([
     ['Asia/Tokyo', '2100-12-31T14:59:40Z', 2100, 'Sat 1 Jan 2101 00:00'],
 ])('in %s, %s is rounded and dated locally', (zone, instant, year, text) => {
     setTimeZone(zone);
-    const { date, time } = localMomentText(instant, readClock(), year);
-    expect(plain(`${date} ${time}`)).toBe(text);
+    const { day, time } = localMomentOf(instant, readClock());
+    expect(plain(`${nearbyDaysText([day], year)} ${time}`)).toBe(text);
 });
 
-test("every minute of the day reads as Intl's 12-hour clock has it", () => {
+test("every minute of the day reads as Intl's 12-hour clock has it, and cannot wrap", () => {
     const byIntl = new Intl.DateTimeFormat('en-US', { timeStyle: 'short', timeZone: 'UTC' });
     for (let ms = 0; ms < DAY_MS; ms += 60_000) {
         const time = new Date(ms).toISOString().slice(11, 16);
         expect([timeText(time, false), timeText(time, true)]).toEqual([
-            plain(byIntl.format(ms)),
+            plain(byIntl.format(ms)).replace(' ', '\u00A0'),
             time,
         ]);
     }

@@ -7,7 +7,9 @@ const MONTH_TITLES = (['long', 'short', 'numeric'] as const).map((month) =>
     dateFormat({ month, year: 'numeric' }),
 );
 const SHORT_MONTH = dateFormat({ month: 'short' });
+const WEEKDAY = dateFormat({ weekday: 'short' });
 const DAY = { day: 'numeric', month: 'short' } as const;
+const BARE_DAY = dateFormat(DAY);
 const NEAR_DAY = dateFormat({ ...DAY, weekday: 'short' });
 const FAR_DAY = dateFormat({ ...DAY, weekday: 'short', year: 'numeric' });
 
@@ -19,12 +21,13 @@ export const spokenDayText = dateFormat({
     year: 'numeric',
 });
 
-/** From "Fri 22 January 2027" down to "22 Jan". */
+/** From "Fri 22 January 2027" down to "22/01". */
 export const DAY_TITLES = [
     dateFormat({ ...DAY, weekday: 'short', month: 'long', year: 'numeric' }),
     FAR_DAY,
     dateFormat({ ...DAY, year: 'numeric' }),
-    dateFormat(DAY),
+    BARE_DAY,
+    dateFormat({ ...DAY, month: 'numeric' }),
 ];
 
 /** From "January 2027" down to "1/2027". */
@@ -37,25 +40,42 @@ export function shortMonthName(month: number): string {
     return SHORT_MONTH(dayOfDate(2024, month, 1));
 }
 
+/** Right-to-left text is drawn out of order in English unless it is set apart. It wraps only at a comma. */
+function amidEnglish(texts: string[]): string {
+    return /[\u0590-\u08FF]/.test(texts[0])
+        ? `\u200E\u2067${texts.map((text) => text.replace(/([^,\u060C]) /g, '$1\u00A0')).join(' – ')}\u2069`
+        : texts.join(' – ');
+}
+
+/** "Fri", ready to stand in an English sentence. */
+export function weekdayText(day: EpochDay): string {
+    return amidEnglish([WEEKDAY(day)]);
+}
+
+/** "Fri 22 Jan" and "22 Jan", ready to stand in an English sentence. */
+export function yearlessDayTexts(day: EpochDay): string[] {
+    return [NEAR_DAY, BARE_DAY].map((format) => amidEnglish([format(day)]));
+}
+
 /**
  * Days such as "Fri 22 Jan", joined by a dash and ready to stand in an English sentence. A year
  * other than `knownYear` is given once, with its last day.
  */
 export function nearbyDaysText(days: EpochDay[], knownYear: number): string {
     const years = days.map((day) => dateOfDay(day).year);
-    const texts = days.map((day, place) =>
-        [knownYear, years[place + 1]].includes(years[place]) ? NEAR_DAY(day) : FAR_DAY(day),
+    return amidEnglish(
+        days.map((day, place) =>
+            [knownYear, years[place + 1]].includes(years[place]) ? NEAR_DAY(day) : FAR_DAY(day),
+        ),
     );
-    // A right-to-left date is drawn out of order unless it is set apart, and kept on one line.
-    return /[\u0590-\u08FF]/.test(texts[0])
-        ? `\u200E\u2067${texts.map((text) => text.replaceAll(' ', '\u00A0')).join(' – ')}\u2069`
-        : texts.join(' – ');
 }
 
-/** HH:mm as "19:17" or "7:17 PM". */
+/** HH:mm as "19:17" or "7:17 PM", which never breaks across lines. */
 export function timeText(time: string, uses24Hours: boolean): string {
     const hour = Number(time.slice(0, 2));
-    return uses24Hours ? time : `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+    return uses24Hours
+        ? time
+        : `${hour % 12 || 12}${time.slice(2)}\u00A0${hour < 12 ? 'AM' : 'PM'}`;
 }
 
 /** "2027-01-22 12:18 UTC" */
@@ -64,15 +84,14 @@ export function utcText(instantUtc: string): string {
     return `${date} ${time} UTC`;
 }
 
-/** "Fri 22 Jan" and "13:18", as the device's clock has them. */
-export function localMomentText(
+/** The day, and a time such as "13:18", that the device's clock has for an instant. */
+export function localMomentOf(
     instantUtc: string,
     { zone, uses24Hours }: LocalClock,
-    knownYear: number,
-): { date: string; time: string } {
+): { day: EpochDay; time: string } {
     const instant = nearestMinuteOf(instantUtc);
     return {
-        date: nearbyDaysText([localDayOf(instant, zone)], knownYear),
+        day: localDayOf(instant, zone),
         time: timeText(localFieldsOf(instant, zone).time, uses24Hours),
     };
 }

@@ -1,8 +1,10 @@
-import { dateOfDay, weekdayOf } from '@/calendar/days';
+import { fullestNightFor } from '@/almanac/dayMoon';
+import { dateOfDay, noonOf, weekdayOf } from '@/calendar/days';
 import type { EpochDay, LocalClock } from '@/types/calendar';
-import type { DayMoon, TideDay } from '@/types/dayCard';
+import type { DayMoon, ShoreTides, TideDay } from '@/types/dayCard';
 import type { MoonState, PhaseEventKind } from '@/types/moon';
-import { localMomentText, spokenDayText } from './dates';
+import { localMomentOf, spokenDayText, weekdayText, yearlessDayTexts } from './dates';
+import { firstThatFits } from './fitting';
 import { weekdayHeadings } from './weekdays';
 
 const EXACTLY: Record<PhaseEventKind, string> = {
@@ -12,23 +14,53 @@ const EXACTLY: Record<PhaseEventKind, string> = {
     LastQuarter: 'Exact quarter',
 };
 
+/** When a day's figures hold, from the fullest wording to the shortest. */
+export function figuresTimeWordings(day: EpochDay, clock: LocalClock): string[] {
+    const noon = noonOf(day);
+    if (clock.zone(noon.getTime()) === 0) {
+        return ['At 12:00 UTC', '12:00 UTC'];
+    }
+    const local = localMomentOf(noon.toISOString(), clock);
+    const time = local.day === day ? local.time : `${local.time} ${weekdayText(local.day)}`;
+    return [`At ${time} your time (12:00 UTC)`, `At ${time} your time`, time];
+}
+
+/** What a note's line has left for a date on a narrow phone, in units of its type size. */
+const NOTE_DATE_ROOM = 8;
+
+/** A day so close to the card's own that its year goes without saying, and at need its weekday. */
+function adjoiningDayText(day: EpochDay): string {
+    return firstThatFits(yearlessDayTexts(day), NOTE_DATE_ROOM, 1);
+}
+
 /** What there is to add to a day's name and percent, which on many days is nothing. */
 export function moonNotes(
     day: EpochDay,
     { namingEvent, skyPercent, isSkyNoticeable }: DayMoon,
     clock: LocalClock,
 ): string[] {
-    const notes = isSkyNoticeable ? [`The real moon is nearer ${skyPercent}%`] : [];
+    const notes = isSkyNoticeable ? [`In the sky then: ${skyPercent}% lit`] : [];
     if (namingEvent) {
-        const { date, time } = localMomentText(namingEvent.instantUtc, clock, dateOfDay(day).year);
-        notes.push(`${EXACTLY[namingEvent.kind]} at ${time}\nyour time, ${date}`);
+        const local = localMomentOf(namingEvent.instantUtc, clock);
+        notes.push(
+            `${EXACTLY[namingEvent.kind]} at ${local.time}\nyour time, ${adjoiningDayText(local.day)}`,
+        );
+    }
+    const fullestNight = fullestNightFor(day, clock.zone);
+    if (fullestNight !== null) {
+        notes.push(`Fullest night: ${adjoiningDayText(fullestNight)}`);
     }
     return notes;
 }
 
-export function spokenDaySummary(day: EpochDay, moon: MoonState): string {
+export function shoreText(tides: ShoreTides): string {
+    return `At the shore: ${tides} tides likely`;
+}
+
+export function spokenDaySummary(day: EpochDay, moon: MoonState, tides: ShoreTides): string {
     const lit = `${moon.phaseName}, ${moon.illuminationPct}% lit`;
-    return `${spokenDayText(day)}. ${lit}. Tidal coefficient ${moon.coefficient}, ${moon.band}.`;
+    const coefficient = `Tidal coefficient ${moon.coefficient}, ${moon.band}`;
+    return `${spokenDayText(day)}. ${lit}. ${coefficient}. ${shoreText(tides)}.`;
 }
 
 /** "Fri" above "22" */
@@ -42,12 +74,13 @@ export function spokenTideText({ day, coefficient, band, isBiggest }: TideDay): 
     return `${shown}, ${band}${isBiggest ? ', biggest tides likely' : ''}, ${spokenDayText(day)}`;
 }
 
-/** The rates are measured by bench/accuracy.ts. */
+/** bench/accuracy.ts measures how far the days can be trusted. */
 export function explanationOf(skyPercent: number): string[] {
     return [
-        'The coefficient ranks days by rise and fall, from neap (least) to spring (most). If your safety depends on the tide, use local tide tables.',
-        'The sea runs a day or two behind. The three underlined days catch the biggest tide 84% of the time where there are two equal tides daily, 68% with unequal ones, 30% with one.',
-        'The scale is 70% sun–moon alignment, 30% moon’s nearness. It ignores equinoxes, and isn’t France’s official one.',
+        'The coefficient is a rough score for tide strength. If your safety depends on the tide, use local tide tables.',
+        '“Spring” is not the season: it means higher high water and lower low water. “Neap” is the opposite.',
+        'The underlined days usually catch the biggest tide, but say little where there is one tide a day.',
+        'The score is 70% sun–moon alignment, 30% the moon’s nearness. It ignores equinoxes, and isn’t France’s official scale.',
         `The percent follows the average lunar month. The real moon is ${skyPercent}% lit.`,
     ];
 }

@@ -1,15 +1,9 @@
 import { discShapeOf } from '@/almanac/discShape';
-import type { Hemisphere, TideBand } from '@/types/moon';
+import type { Hemisphere } from '@/types/moon';
 
 export function ageText(ageDays: number): string {
     return `Age ${ageDays.toFixed(1)} days`;
 }
-
-export const BAND_MEANINGS: Record<TideBand, string> = {
-    Neap: 'Small rise and fall',
-    Moderate: 'Medium rise and fall',
-    Spring: 'Large rise and fall',
-};
 
 /** Describes only the shape, so that it does not give away a quiz answer. */
 export function spokenDiscText(phaseAngleDeg: number, hemisphere: Hemisphere): string {

@@ -9,6 +9,7 @@ interface RoundButtonProps {
     label: string;
     onPress: () => void;
     disabled?: boolean;
+    repeatable?: boolean;
     /** Grey rather than the accent. */
     quiet?: boolean;
 }
@@ -18,6 +19,7 @@ export default function RoundButton({
     label,
     onPress,
     disabled = false,
+    repeatable,
     quiet = false,
 }: RoundButtonProps): ReactElement {
     const isGrey = quiet || disabled;
@@ -25,6 +27,7 @@ export default function RoundButton({
         <Tappable
             aria-label={label}
             disabled={disabled}
+            repeatable={repeatable}
             onPress={onPress}
             style={[styles.round, isGrey && styles.grey, disabled && styles.disabled]}
         >

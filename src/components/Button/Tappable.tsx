@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { type GestureResponderEvent, Pressable } from 'react-native';
+import { guardTap } from '@/stores/tapGuard';
 import { colors } from '@/tokens';
 import { styles } from './Button.styles';
 import type { TappableProps } from './Tappable.types';
@@ -7,10 +8,23 @@ import type { TappableProps } from './Tappable.types';
 const RIPPLE = { color: colors.ripple, foreground: true };
 
 /** The base of every button: it has the role, a thumb's height, and shows that it is pressed. */
-export default function Tappable({ style, ...props }: TappableProps): ReactElement {
+export default function Tappable({
+    style,
+    repeatable,
+    onPress,
+    ...props
+}: TappableProps): ReactElement {
+    function press(tap: GestureResponderEvent): void {
+        if (!repeatable) {
+            guardTap(tap.nativeEvent);
+        }
+        onPress?.(tap);
+    }
+
     return (
         <Pressable
             role="button"
+            onPress={press}
             android_ripple={RIPPLE}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
             {...props}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type GestureResponderEvent, View } from 'react-native';
+import { guardTap } from '@/stores/tapGuard';
 import { styles } from './Button.styles';
 import type { TappableProps } from './Tappable.types';
 
@@ -9,11 +10,19 @@ import type { TappableProps } from './Tappable.types';
  */
 export default function Tappable({
     style,
+    repeatable,
     onPress,
     disabled,
     ...props
 }: TappableProps): ReactElement {
-    const click = { onClick: disabled ? undefined : onPress };
+    function press(tap: GestureResponderEvent): void {
+        if (!repeatable) {
+            guardTap(tap.nativeEvent);
+        }
+        onPress?.(tap);
+    }
+
+    const click = { onClick: disabled ? undefined : press };
     return (
         <View
             role="button"

@@ -4,6 +4,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { plain } from '@test/cases';
+import { device } from '@test/device';
 import * as app from '@test/phone';
 
 const [[, setReducedMotion]] = jest
@@ -39,7 +40,7 @@ describe('changing day', () => {
         await app.press('Previous day');
         expect(app.cardDate()).toBe('Sunday 3 January 2027');
         await app.tap(screen.getAllByTestId('spring-tide')[0]);
-        expect(app.cardDate()).toBe('Thursday 7 January 2027');
+        expect(app.cardDate()).toBe('Saturday 9 January 2027');
     });
 
     test.each([
@@ -56,7 +57,7 @@ describe('changing day', () => {
 
     test.each([
         ['1900-01-01', 'Previous day', 80, /, Sun 31,/],
-        ['2100-12-31', 'Next day', -80, /peaks at 103/],
+        ['2100-12-31', 'Next day', -80, /103 peak coefficient/],
     ])('nothing leads past %s', async (date, step, translationX, outside) => {
         await app.launchAtCard(date);
         const before = app.cardDate();
@@ -68,17 +69,22 @@ describe('changing day', () => {
 
     describe('when scrolled down', () => {
         const lastScroll = () => jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
-        const layOutMoon = (height: number) =>
-            fireEvent(screen.getByTestId('day-card-moon'), 'layout', {
-                nativeEvent: { layout: { height } },
+        const scrollTo = (y: number) =>
+            fireEvent.scroll(screen.getByTestId('day-card-scroll'), {
+                nativeEvent: { contentOffset: { y } },
             });
+        const stripDay = (day: string) => app.press(new RegExp(`, ${day},`));
 
         beforeEach(async () => {
             await app.launchAtCard('2027-01-22');
-            layOutMoon(300);
-            fireEvent.scroll(screen.getByTestId('day-card-scroll'), {
-                nativeEvent: { contentOffset: { y: 400 } },
-            });
+            // Under large text a Full Moon's notes take 60 points that other days do not.
+            device.topOf = ({ testID }) =>
+                testID !== 'tide-strip'
+                    ? 0
+                    : app.textOfId('day-card-name') === 'Full Moon'
+                      ? 500
+                      : 440;
+            scrollTo(400);
         });
 
         test.each([
@@ -88,8 +94,22 @@ describe('changing day', () => {
             ['a phase', () => app.tap(screen.getAllByTestId('phase-row')[0])],
         ])('%s brings the figures into view', async (_way, change) => {
             await change();
-            layOutMoon(240);
             expect(lastScroll()).toBe(0);
+        });
+
+        test('the strip stays put, even if the part above it shrinks', async () => {
+            await stripDay('Mon 25');
+            expect(lastScroll()).toBe(340);
+        });
+
+        test('where the card cannot scroll that far, a gap makes up the rest until it can', async () => {
+            const moon = () => screen.getByTestId('day-card-moon');
+            scrollTo(20);
+            await stripDay('Mon 25');
+            expect(lastScroll()).toBe(0);
+            expect(moon()).toHaveStyle({ marginBottom: 40 });
+            await app.press('Next day');
+            expect(moon()).toHaveStyle({ marginBottom: 0 });
         });
 
         test('a card opened later does not inherit the position', async () => {
@@ -97,16 +117,18 @@ describe('changing day', () => {
             await app.finishClosing();
             await app.openCard('2027-01-22');
             act(() => app.modal().props.onShow());
-            await app.press(/, Mon 25,/);
-            layOutMoon(240);
+            await stripDay('Mon 25');
             expect(lastScroll()).toBe(0);
         });
 
-        test('the strip stays put, even if the part above it shrinks', async () => {
-            await app.press(/, Mon 25,/);
+        test('after a tap on the strip, a change of text size scrolls nothing', async () => {
+            await stripDay('Sat 23');
+            await app.press(/Show six months/);
+            scrollTo(700);
+            device.topOf = ({ testID }) => (testID === 'tide-strip' ? 900 : 0);
+            await app.layOutText(2, 360);
+            await app.wait(60_000);
             expect(lastScroll()).toBeUndefined();
-            layOutMoon(240);
-            expect(lastScroll()).toBe(340);
         });
     });
 });
@@ -187,6 +209,32 @@ describe('closing', () => {
     });
 });
 
+describe('a double tap', () => {
+    const guards = () =>
+        screen.queryAllByTestId('double-tap-guard', { includeHiddenElements: true });
+
+    test('on Change finds its own spot covered, on Predict as well', async () => {
+        await app.launchAtCard('2027-01-15');
+        fireEvent.press(app.button(/change latitude/), { nativeEvent: { pageX: 290, pageY: 215 } });
+        await app.finishClosing(250);
+        expect(screen.getByRole('adjustable', { name: 'Latitude' })).toBeOnTheScreen();
+        expect(guards()).toHaveLength(1);
+        expect(guards()[0]).toHaveStyle({ left: 290, top: 215 });
+        await app.wait(100);
+        expect(guards()).toEqual([]);
+    });
+
+    test.each([
+        ["Android's back button", () => act(async () => app.modal().props.onRequestClose())],
+        ['a screen reader', async () => fireEvent.press(app.button('Close'), { nativeEvent: {} })],
+    ])('is not expected after a close by %s', async (_way, close) => {
+        await app.launchAtCard('2027-01-15');
+        await close();
+        await app.finishClosing(200);
+        expect([screen.queryByTestId('day-card'), guards()]).toEqual([null, []]);
+    });
+});
+
 describe('for everyone', () => {
     test('it is a named modal dialog, with spoken values', async () => {
         await app.launchAtCard('2027-01-22');
@@ -211,16 +259,16 @@ describe('for everyone', () => {
         await app.press('Next day');
         expect(
             jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat().map(plain),
-        ).toEqual(['Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring.']);
+        ).toEqual([
+            'Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring. At the shore: biggest tides likely.',
+        ]);
     });
 
     test("the focus enters the card, and returns to the last day's cell", async () => {
         await app.launchAtCard('2027-01-31');
         act(() => app.modal().props.onShow());
         await app.wait(0);
-        expect(plain(app.lastFocused()['aria-label'])).toBe(
-            'Sunday 31 January 2027. Figures for 12:00 UTC',
-        );
+        expect(plain(app.lastFocused()['aria-label'])).toBe('Sunday 31 January 2027. At 12:00 UTC');
         await app.press('Next day');
         await app.press('Close');
         await app.finishClosing();

@@ -1,15 +1,17 @@
-import { type ReactElement, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { dayMoonOf } from '@/almanac/dayMoon';
+import { shoreTidesOn } from '@/almanac/dayTides';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
-import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
+
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import Sheet from '@/components/Sheet/Sheet';
 import TideSummary from '@/components/TideSummary/TideSummary';
+import { clamp } from '@/maths';
 import { moveFocusTo } from '@/services/focus';
 import { spokenDayText } from '@/text/dates';
 import { moonNotes, spokenDaySummary } from '@/text/dayCard';
-import { layout } from '@/tokens';
+import { layout, sizes, spacing } from '@/tokens';
 import type { EpochDay, LocalClock } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
 import DayPager from './DayPager';
@@ -18,6 +20,7 @@ import Explanation from './Explanation';
 import HemisphereLink from './HemisphereLink';
 import MoonNotes from './MoonNotes';
 import PhaseList from './PhaseList';
+import ShoreLine from './ShoreLine';
 import SpringTideList from './SpringTideList';
 import TideStrip from './TideStrip';
 import { useCardScroll } from './useCardScroll';
@@ -35,7 +38,7 @@ interface DayCardProps {
 }
 
 /** Shows the whole card with its lists folded. */
-const CARD_HEIGHT = 920;
+const CARD_HEIGHT = 960;
 
 export default function DayCard({
     day,
@@ -49,9 +52,12 @@ export default function DayCard({
     onHidden,
 }: DayCardProps): ReactElement {
     const titleRef = useRef<View>(null);
-    const { scrollRef, onScroll, onMoonLayout, showFigures, holdStrip } = useCardScroll();
-    const [shiftCount, setShiftCount] = useState(0);
+    const { scrollRef, topRef, stripRef, slack, onScroll, showFigures, holdStrip } =
+        useCardScroll(day);
+    // A narrow phone gives up some margin, so that the strip's seven days are still seven thumbs wide.
+    const margin = clamp((useWindowDimensions().width - 7 * sizes.target) / 2, 0, spacing.edge);
     const dayMoon = dayMoonOf(day);
+    const shoreTides = shoreTidesOn(day, clock.zone);
 
     function chooseOnStrip(other: EpochDay): void {
         onChoose(other);
@@ -63,11 +69,6 @@ export default function DayCard({
         showFigures();
     }
 
-    /** The tap is about to put something else under the finger. */
-    function guardShift(): void {
-        setShiftCount((count) => count + 1);
-    }
-
     function startAtTop(): void {
         showFigures();
         moveFocusTo(titleRef);
@@ -76,7 +77,6 @@ export default function DayCard({
     function jumpTo(other: EpochDay): void {
         onChoose(other);
         startAtTop();
-        guardShift();
     }
 
     return (
@@ -86,6 +86,7 @@ export default function DayCard({
             isOpen={isOpen}
             scrollRef={scrollRef}
             preferredHeight={CARD_HEIGHT}
+            contentMargin={margin}
             onShow={startAtTop}
             onRequestClose={onClose}
             onHidden={onHidden}
@@ -93,12 +94,22 @@ export default function DayCard({
             onScroll={onScroll}
             header={
                 <>
-                    <DayPager day={day} titleRef={titleRef} onStep={step} onClose={onClose} />
-                    <ChangeAnnouncer message={spokenDaySummary(day, dayMoon.moon)} />
+                    <DayPager
+                        day={day}
+                        clock={clock}
+                        titleRef={titleRef}
+                        onStep={step}
+                        onClose={onClose}
+                    />
+                    <ChangeAnnouncer message={spokenDaySummary(day, dayMoon.moon, shoreTides)} />
                 </>
             }
         >
-            <View testID="day-card-moon" onLayout={onMoonLayout}>
+            <View
+                ref={topRef}
+                testID="day-card-moon"
+                style={{ marginBottom: slack, paddingHorizontal: spacing.edge - margin }}
+            >
                 <MoonSummary testID="day-card" moon={dayMoon.moon} hemisphere={hemisphere}>
                     <MoonNotes notes={moonNotes(day, dayMoon, clock)} />
                     <HemisphereLink hemisphere={hemisphere} onPress={onChangeLatitude} />
@@ -108,24 +119,20 @@ export default function DayCard({
                 <TideSummary testID="day-card" moon={dayMoon.moon} />
                 {/* Still below the screen's edge when the sheet starts to slide in. */}
                 <Deferred>
-                    <TideStrip day={day} zone={clock.zone} onChoose={chooseOnStrip} />
-                    <SpringTideList
-                        onFold={guardShift}
+                    <ShoreLine tides={shoreTides} />
+                    <TideStrip
+                        ref={stripRef}
                         day={day}
                         zone={clock.zone}
-                        onChoose={jumpTo}
+                        onChoose={chooseOnStrip}
                     />
+                    <SpringTideList day={day} zone={clock.zone} onChoose={jumpTo} />
                 </Deferred>
             </View>
             <Deferred>
                 <PhaseList day={day} clock={clock} hemisphere={hemisphere} onChoose={jumpTo} />
-                <Explanation
-                    onFold={guardShift}
-                    skyPercent={dayMoon.skyPercent}
-                    scrollRef={scrollRef}
-                />
+                <Explanation skyPercent={dayMoon.skyPercent} scrollRef={scrollRef} />
             </Deferred>
-            {shiftCount > 0 && <DoubleTapGuard key={shiftCount} />}
         </Sheet>
     );
 }

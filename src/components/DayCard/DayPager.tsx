@@ -5,22 +5,33 @@ import RoundButton from '@/components/Button/RoundButton';
 import { useTextRoom } from '@/hooks/useTextRoom';
 import { moveFocusTo } from '@/services/focus';
 import { DAY_TITLES, spokenDayText } from '@/text/dates';
+import { figuresTimeWordings } from '@/text/dayCard';
 import { firstThatFits } from '@/text/fitting';
-import { layout, typography } from '@/tokens';
-import type { EpochDay } from '@/types/calendar';
+import { typography } from '@/tokens';
+import type { EpochDay, LocalClock } from '@/types/calendar';
 import { styles } from './DayCard.styles';
 
 interface DayPagerProps {
     day: EpochDay;
+    clock: LocalClock;
     titleRef: RefObject<View | null>;
     onStep: (step: number) => void;
     onClose: () => void;
 }
 
-const MOMENT = 'Figures for 12:00 UTC';
+/** For a time and a weekday between the arrows. */
+const NEEDED_WIDTH = 105;
 
-export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerProps): ReactElement {
+export default function DayPager({
+    day,
+    clock,
+    titleRef,
+    onStep,
+    onClose,
+}: DayPagerProps): ReactElement {
     const [room, gauge] = useTextRoom();
+    const isCrowded = room < NEEDED_WIDTH;
+    const wordings = figuresTimeWordings(day, clock);
     const hasPrevious = isDayInRange(day - 1);
     const hasNext = isDayInRange(day + 1);
 
@@ -31,55 +42,65 @@ export default function DayPager({ day, titleRef, onStep, onClose }: DayPagerPro
         }
     }, [hasPrevious, hasNext, titleRef]);
 
+    const time = (
+        <Text
+            aria-hidden
+            testID="day-card-time"
+            maxFontSizeMultiplier={2}
+            style={[typography.small, styles.pagerTime]}
+        >
+            {firstThatFits(wordings, room, typography.small.fontSize)}
+        </Text>
+    );
+
     return (
-        <View style={styles.pager}>
-            <View style={styles.pill}>
-                <RoundButton
-                    quiet
-                    icon="chevron-back"
-                    label="Previous day"
-                    disabled={!hasPrevious}
-                    onPress={() => onStep(-1)}
-                />
-                <View
-                    ref={titleRef}
-                    accessible
-                    role="heading"
-                    aria-level={2}
-                    aria-label={`${spokenDayText(day)}. ${MOMENT}`}
-                    tabIndex={-1}
-                    style={styles.pagerTitle}
-                >
-                    {gauge}
-                    <Text
-                        testID="day-card-date"
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={2}
-                        style={[typography.strong, layout.centredText]}
+        <>
+            <View style={styles.pager}>
+                <View style={styles.pill}>
+                    <RoundButton
+                        quiet
+                        repeatable
+                        icon="chevron-back"
+                        label="Previous day"
+                        disabled={!hasPrevious}
+                        onPress={() => onStep(-1)}
+                    />
+                    <View
+                        ref={titleRef}
+                        accessible
+                        role="heading"
+                        aria-level={2}
+                        aria-label={`${spokenDayText(day)}. ${wordings[0]}`}
+                        tabIndex={-1}
+                        style={styles.pagerTitle}
                     >
-                        {firstThatFits(
-                            DAY_TITLES.map((title) => title(day)),
-                            room,
-                            typography.strong.fontSize,
-                        )}
-                    </Text>
-                    <Text
-                        numberOfLines={1}
-                        maxFontSizeMultiplier={2}
-                        style={[typography.small, layout.centredText]}
-                    >
-                        {firstThatFits([MOMENT, '12:00 UTC'], room, typography.small.fontSize)}
-                    </Text>
+                        {gauge}
+                        <Text
+                            testID="day-card-date"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={2}
+                            style={[typography.strong, styles.pagerDate]}
+                        >
+                            {firstThatFits(
+                                DAY_TITLES.map((title) => title(day)),
+                                room,
+                                typography.strong.fontSize,
+                            )}
+                        </Text>
+                        {!isCrowded && time}
+                    </View>
+                    <RoundButton
+                        quiet
+                        repeatable
+                        icon="chevron-forward"
+                        label="Next day"
+                        disabled={!hasNext}
+                        onPress={() => onStep(1)}
+                    />
                 </View>
-                <RoundButton
-                    quiet
-                    icon="chevron-forward"
-                    label="Next day"
-                    disabled={!hasNext}
-                    onPress={() => onStep(1)}
-                />
+                <RoundButton quiet icon="close" label="Close" onPress={onClose} />
             </View>
-            <RoundButton quiet icon="close" label="Close" onPress={onClose} />
-        </View>
+            {isCrowded && time}
+        </>
     );
 }

@@ -35,7 +35,8 @@ export default function DayRow({
             style={[styles.row, styles.tappableRow, !isFirst && styles.divided]}
         >
             {children}
-            {inRange && <Icon name="chevron-forward" color={colors.text} size={18} />}
+            {/* Unseen, it still keeps the figures in their column. */}
+            <Icon name="chevron-forward" color={inRange ? colors.text : 'transparent'} size={18} />
         </Tappable>
     );
 }

@@ -10,22 +10,16 @@ interface ExplanationProps {
     skyPercent: number;
     /** The scrolling view whose content this is part of. */
     scrollRef: RefObject<ScrollView | null>;
-    /** It has folded or unfolded. */
-    onFold: () => void;
 }
 
-export default function Explanation({
-    skyPercent,
-    scrollRef,
-    onFold,
-}: ExplanationProps): ReactElement {
+export default function Explanation({ skyPercent, scrollRef }: ExplanationProps): ReactElement {
     const animated = !useIsMotionReduced();
     const hasJustOpened = useRef(false);
     const [isOpen, setOpen] = useState(false);
 
     function toggle(): void {
         setOpen(!isOpen);
-        onFold();
+
         hasJustOpened.current = !isOpen;
     }
 

@@ -8,12 +8,12 @@ interface MoonNotesProps {
     notes: string[];
 }
 
-/** For the sky's percent on one line and the exact time on two. */
+/** For the exact time on two lines, and either of the other notes on one. */
 const NEEDED_WIDTH = 175;
 
 const THREE_LINES = '\u00A0\n\u00A0\n\u00A0';
 
-/** Keeps room for both notes, so that nothing moves from day to day, unless room is short. */
+/** Keeps room for the most notes that a day has, so that nothing moves from day to day, unless room is short. */
 export default function MoonNotes({ notes }: MoonNotesProps): ReactElement {
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     return (

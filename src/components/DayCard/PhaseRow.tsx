@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { nameOfEvent, standardAngleOf } from '@/almanac/phaseNames';
 import MoonDisc from '@/components/MoonDisc/MoonDisc';
-import { localMomentText } from '@/text/dates';
+import { localMomentOf, nearbyDaysText } from '@/text/dates';
 import { layout, sizes, typography } from '@/tokens';
 import type { EpochDay, LocalClock } from '@/types/calendar';
 import type { ComingPhase } from '@/types/dayCard';
@@ -31,7 +31,8 @@ export default function PhaseRow({
     onChoose,
 }: PhaseRowProps): ReactElement {
     const name = nameOfEvent(kind);
-    const { date, time } = localMomentText(instantUtc, clock, knownYear);
+    const { day: localDay, time } = localMomentOf(instantUtc, clock);
+    const date = nearbyDaysText([localDay], knownYear);
     return (
         <DayRow
             testID="phase-row"

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Text, View } from 'react-native';
 import { seasonFrom, springDaysFrom } from '@/almanac/dayTides';
 import { dateOfDay } from '@/calendar/days';
+import { useIsCrowded } from '@/hooks/useIsCrowded';
 import { layout, typography } from '@/tokens';
 import type { EpochDay, Zone } from '@/types/calendar';
 import { styles } from './DayCard.styles';
@@ -13,28 +14,29 @@ interface SpringTideListProps {
     day: EpochDay;
     zone: Zone;
     onChoose: (day: EpochDay) => void;
-    /** It has folded or unfolded. */
-    onFold: () => void;
 }
 
 const FOLDED_COUNT = 2;
 
-export default function SpringTideList({
-    day,
-    zone,
-    onChoose,
-    onFold,
-}: SpringTideListProps): ReactElement {
+/** For the three days and their coefficient on one line. */
+const NEEDED_WIDTH = 240;
+
+export default function SpringTideList({ day, zone, onChoose }: SpringTideListProps): ReactElement {
     const [isOpen, setOpen] = useState(false);
+    const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     const season = isOpen ? seasonFrom(day, zone) : null;
     const springs = season?.springs ?? springDaysFrom(day, zone, FOLDED_COUNT);
     return (
         <View style={styles.springs}>
-            <View style={styles.row}>
-                <View style={[strip.mark, strip.key]} />
-                <Text role="heading" aria-level={3} style={[typography.note, layout.shrink]}>
-                    Biggest tides likely
-                </Text>
+            {gauge}
+            <View style={layout.spread}>
+                <View style={[styles.row, layout.shrink]}>
+                    <View style={[strip.mark, strip.key]} />
+                    <Text role="heading" aria-level={3} style={[typography.note, layout.shrink]}>
+                        Biggest tides likely
+                    </Text>
+                </View>
+                <Text style={[typography.note, styles.atEnd]}>Peak coefficient</Text>
             </View>
             {springs.map((spring, place) => (
                 <SpringTideRow
@@ -42,7 +44,8 @@ export default function SpringTideList({
                     {...spring}
                     knownYear={dateOfDay(day).year}
                     isFirst={place === 0}
-                    isStrongest={spring.coefficient === season?.highest}
+                    isStacked={isCrowded}
+                    isHighest={spring.coefficient === season?.highest}
                     onChoose={onChoose}
                 />
             ))}
@@ -51,10 +54,7 @@ export default function SpringTideList({
                     text={isOpen ? 'Show fewer' : 'Show six months'}
                     textStyle={styles.link}
                     isOpen={isOpen}
-                    onToggle={() => {
-                        setOpen(!isOpen);
-                        onFold();
-                    }}
+                    onToggle={() => setOpen(!isOpen)}
                 />
             </View>
         </View>

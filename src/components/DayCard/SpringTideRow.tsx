@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { dateOfDay } from '@/calendar/days';
+import { openingDayOf } from '@/almanac/dayTides';
 import { nearbyDaysText } from '@/text/dates';
 import { layout, typography } from '@/tokens';
 import type { EpochDay } from '@/types/calendar';
@@ -11,42 +11,40 @@ import DayRow from './DayRow';
 interface SpringTideRowProps extends SpringDays {
     knownYear: number;
     isFirst: boolean;
-    isStrongest: boolean;
+    isHighest: boolean;
+    /** Puts the first and the last day on a line each. */
+    isStacked: boolean;
     onChoose: (day: EpochDay) => void;
 }
 
 export default function SpringTideRow({
     firstDay,
     lastDay,
-    peakDay,
     coefficient,
     knownYear,
     isFirst,
-    isStrongest,
+    isHighest,
+    isStacked,
     onChoose,
 }: SpringTideRowProps): ReactElement {
     const days = nearbyDaysText([firstDay, lastDay], knownYear);
-    // The three days have already given the year.
-    const peak = `peaks at ${coefficient} on ${nearbyDaysText([peakDay], dateOfDay(peakDay).year)}`;
     return (
         <DayRow
             testID="spring-tide"
-            label={`Biggest tides likely ${days}, ${isStrongest ? 'strongest, ' : ''}coefficient ${peak}`}
-            day={peakDay}
+            label={`Biggest tides likely ${days}, ${isHighest ? 'highest, ' : ''}${coefficient} peak coefficient`}
+            day={openingDayOf(firstDay, lastDay)}
             isFirst={isFirst}
             onChoose={onChoose}
         >
-            <View style={styles.fill}>
-                <View style={layout.spread}>
-                    <Text style={[typography.strong, layout.shrink]}>{days}</Text>
-                    {isStrongest && (
-                        <Text style={[typography.note, layout.chip, styles.strongest]}>
-                            Strongest
-                        </Text>
-                    )}
-                </View>
-                <Text style={typography.note}>{`Coefficient ${peak}`}</Text>
+            <View style={[layout.spread, styles.fill]}>
+                <Text style={[typography.strong, layout.shrink]}>
+                    {isStacked ? days.replace('– ', '–\n') : days}
+                </Text>
+                {isHighest && (
+                    <Text style={[typography.note, layout.chip, styles.highest]}>Highest</Text>
+                )}
             </View>
+            <Text style={typography.strong}>{coefficient}</Text>
         </DayRow>
     );
 }

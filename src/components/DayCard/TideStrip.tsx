@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { tideWeekAround } from '@/almanac/dayTides';
 import { useIsCrowded } from '@/hooks/useIsCrowded';
@@ -7,6 +7,7 @@ import { styles } from './TideStrip.styles';
 import TideStripDay from './TideStripDay';
 
 interface TideStripProps {
+    ref: Ref<View>;
     day: EpochDay;
     zone: Zone;
     onChoose: (day: EpochDay) => void;
@@ -15,10 +16,11 @@ interface TideStripProps {
 /** For seven days on one row. */
 const NEEDED_WIDTH = 240;
 
-export default function TideStrip({ day, zone, onChoose }: TideStripProps): ReactElement {
+export default function TideStrip({ ref, day, zone, onChoose }: TideStripProps): ReactElement {
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     return (
         <View
+            ref={ref}
             role="group"
             aria-label="Seven days of tides"
             testID="tide-strip"

@@ -33,6 +33,7 @@ export default function TideStripDay({
     const emphasis = isChosen && styles.chosenText;
     return (
         <Tappable
+            repeatable
             aria-label={
                 spokenTideText({ day, coefficient, band, isBiggest }) +
                 (isChosen ? ', selected' : '')

@@ -1,45 +1,65 @@
-import { type RefObject, useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
+import type { ScrollView, View } from 'react-native';
+import type { EpochDay } from '@/types/calendar';
 
 interface CardScroll {
     scrollRef: RefObject<ScrollView | null>;
+    /** For the first view of the content, and for the strip. */
+    topRef: RefObject<View | null>;
+    stripRef: RefObject<View | null>;
+    /** Blank height to put above the strip, when it has moved up further than the card can scroll. */
+    slack: number;
     onScroll: (offset: number) => void;
-    onMoonLayout: (event: LayoutChangeEvent) => void;
     showFigures: () => void;
+    /** Keeps the strip where it is through the change of day that is about to render. */
     holdStrip: () => void;
 }
 
-/** Where the card scrolls to when its day changes. */
-export function useCardScroll(): CardScroll {
-    const scrollRef = useRef<ScrollView>(null);
-    const offset = useRef(0);
-    const moonHeight = useRef(0);
-    // Under large text the moon's part differs in height from day to day, which would move the strip.
-    const heldBelowMoon = useRef<number | null>(null);
+/** How far one view's top is below another's, as laid out at this moment. */
+function distanceBetween(upper: View | null, lower: View | null): number {
+    return upper && lower
+        ? lower.getBoundingClientRect().top - upper.getBoundingClientRect().top
+        : 0;
+}
 
-    function scrollTo(y: number): void {
-        scrollRef.current?.scrollTo({ y: Math.max(0, y), animated: false });
-    }
+/** Where the card scrolls to when its day changes. */
+export function useCardScroll(day: EpochDay): CardScroll {
+    const scrollRef = useRef<ScrollView>(null);
+    const topRef = useRef<View>(null);
+    const stripRef = useRef<View>(null);
+    const offset = useRef(0);
+    const [slack, setSlack] = useState(0);
+    // Under large text the lines above the strip wrap differently from day to day.
+    const hold = useRef<{ depth: number; offset: number; slack: number } | null>(null);
+
+    useLayoutEffect(() => {
+        const held = hold.current;
+        hold.current = null;
+        const shift = held && distanceBetween(topRef.current, stripRef.current) - held.depth;
+        if (shift) {
+            const wanted = held.offset - held.slack + shift;
+            setSlack(Math.max(0, -wanted));
+            scrollRef.current?.scrollTo({ y: Math.max(0, wanted), animated: false });
+        }
+    }, [day]);
 
     return {
         scrollRef,
+        topRef,
+        stripRef,
+        slack,
         onScroll(y) {
             offset.current = y;
         },
-        onMoonLayout({ nativeEvent: { layout } }) {
-            moonHeight.current = layout.height;
-            if (heldBelowMoon.current !== null) {
-                scrollTo(layout.height + heldBelowMoon.current);
-                heldBelowMoon.current = null;
-            }
-        },
         showFigures() {
-            heldBelowMoon.current = null;
+            hold.current = null;
             offset.current = 0;
-            scrollTo(0);
+            setSlack(0);
+            scrollRef.current?.scrollTo({ y: 0, animated: false });
         },
         holdStrip() {
-            heldBelowMoon.current = offset.current - moonHeight.current;
+            const depth = distanceBetween(topRef.current, stripRef.current);
+            hold.current = { depth, offset: offset.current, slack };
         },
     };
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { type GestureResponderEvent, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
+import { guardTap } from '@/stores/tapGuard';
 import { styles } from './ModalLayer.styles';
 
 interface BackdropProps {
-    onPress: (tap: GestureResponderEvent) => void;
+    onPress: () => void;
 }
 
 // With any tab index at all, even −1, the browser dialog's focus trap would stop here.
@@ -17,7 +18,10 @@ export default function Backdrop({ onPress }: BackdropProps): ReactElement {
             accessible={false}
             tabIndex={NO_TAB_INDEX}
             testID="backdrop"
-            onPress={onPress}
+            onPress={({ nativeEvent }) => {
+                guardTap(nativeEvent);
+                onPress();
+            }}
             style={styles.backdrop}
         />
     );

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Modal, Platform, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import { layout } from '@/tokens';
@@ -12,29 +12,19 @@ interface ModalLayerProps {
     onRequestClose: () => void;
     onShow?: () => void;
     onHidden?: () => void;
-    /** Where the tap that closed it was, if a tap anywhere else may follow at once. */
-    closingArea?: StyleProp<ViewStyle>;
+
     children: ReactNode;
 }
 
-/**
- * A named, transparent dialog over the whole window. A double tap that opens or closes it acts
- * once, provided that its parent fills the screen.
- */
+/** A named, transparent dialog over the whole window. */
 export default function ModalLayer({
     visible,
     label,
     onRequestClose,
     onShow,
     onHidden,
-    closingArea,
     children,
 }: ModalLayerProps): ReactElement {
-    const [hasOpened, setHasOpened] = useState(false);
-    if (visible && !hasOpened) {
-        setHasOpened(true);
-    }
-
     // Android's Modal has no onDismiss.
     const reportHidden = useEffectEvent(() => onHidden?.());
     useEffect(
@@ -53,24 +43,21 @@ export default function ModalLayer({
     });
 
     return (
-        <>
-            <Modal
-                transparent
-                statusBarTranslucent
-                navigationBarTranslucent
-                visible={visible}
-                aria-label={Platform.select({ web: label })}
-                onRequestClose={onRequestClose}
-                onShow={onShow}
-                onDismiss={onHidden}
-            >
-                {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
-                <GestureHandlerRootView style={layout.root} {...nativeDialog}>
-                    {children}
-                    <DoubleTapGuard />
-                </GestureHandlerRootView>
-            </Modal>
-            {hasOpened && !visible && <DoubleTapGuard style={closingArea} />}
-        </>
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            visible={visible}
+            aria-label={Platform.select({ web: label })}
+            onRequestClose={onRequestClose}
+            onShow={onShow}
+            onDismiss={onHidden}
+        >
+            {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
+            <GestureHandlerRootView style={layout.root} {...nativeDialog}>
+                {children}
+                <DoubleTapGuard />
+            </GestureHandlerRootView>
+        </Modal>
     );
 }

@@ -68,6 +68,7 @@ export default function MonthForm({ shown, onChoose }: MonthFormProps): ReactEle
                 <View style={styles.yearRow}>
                     <RoundButton
                         quiet
+                        repeatable
                         icon="chevron-back"
                         label="Previous year"
                         disabled={year === FIRST_YEAR}
@@ -93,6 +94,7 @@ export default function MonthForm({ shown, onChoose }: MonthFormProps): ReactEle
                     />
                     <RoundButton
                         quiet
+                        repeatable
                         icon="chevron-forward"
                         label="Next year"
                         disabled={year === LAST_YEAR}

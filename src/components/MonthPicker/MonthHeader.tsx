@@ -55,12 +55,14 @@ export default function MonthHeader({
                     style={styles.today}
                 />
                 <RoundButton
+                    repeatable
                     icon="chevron-back"
                     label="Previous month"
                     disabled={!hasPrevious}
                     onPress={() => step(-1)}
                 />
                 <RoundButton
+                    repeatable
                     icon="chevron-forward"
                     label="Next month"
                     disabled={!hasNext}

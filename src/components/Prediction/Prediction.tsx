@@ -4,7 +4,7 @@ import { saveLatitude, useSettings } from '@/stores/settings';
 import { latitudeText } from '@/text/latitude';
 import { layout, typography } from '@/tokens';
 import LatitudeSlider from './LatitudeSlider';
-import { styles } from './Prediction.styles';
+
 import PredictionCard from './PredictionCard';
 
 interface PredictionProps {
@@ -39,7 +39,7 @@ export default function Prediction({ instant, sliderRef }: PredictionProps): Rea
                     onDrag={setDraft}
                     onCommit={commit}
                 />
-                <View aria-hidden style={[layout.spread, styles.ends]}>
+                <View aria-hidden style={layout.spread}>
                     <Text style={typography.small}>South</Text>
                     <Text style={typography.small}>North</Text>
                 </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
-import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
+
 import { useQuiz } from '@/stores/quiz';
 import { spokenOutcome } from '@/text/quiz';
 import QuizPlay from './QuizPlay';
@@ -15,8 +15,7 @@ export default function Quiz(): ReactElement {
             {view === 'idle' && <QuizStart />}
             {view === 'play' && <QuizPlay session={session} />}
             {view === 'finished' && <QuizResult score={session.score} beatBest={beatBest} />}
-            {/* One view's buttons lie where the last one's were. */}
-            <DoubleTapGuard key={view} />
+
             <ChangeAnnouncer message={spokenOutcome(session)} />
         </>
     );

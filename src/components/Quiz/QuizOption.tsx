@@ -21,6 +21,7 @@ export default function QuizOption({ name, round, onChoose }: QuizOptionProps): 
     const mark = isLocked && name === round.target ? RIGHT : name === round.chosen ? WRONG : null;
     return (
         <Tappable
+            repeatable
             testID="quiz-option"
             aria-label={mark ? `${name}, ${mark.spoken}` : name}
             disabled={isLocked}

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/tokens';
 
-export const HANDLE_HEIGHT = 20;
-
 export const styles = StyleSheet.create({
     window: { flex: 1, justifyContent: 'flex-end' },
     panel: {
@@ -12,14 +10,14 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: radii.pill,
         backgroundColor: colors.raised,
     },
-    aroundTap: { position: 'absolute', width: 60, height: 60, margin: -30 },
+
     closing: { pointerEvents: 'none' },
     header: { paddingHorizontal: spacing.edge, paddingBottom: spacing.gap },
     handle: {
         width: 40,
         height: 4,
         alignSelf: 'center',
-        marginVertical: (HANDLE_HEIGHT - 4) / 2,
+        marginVertical: 8,
         borderRadius: 2,
         backgroundColor: colors.secondaryText,
     },

@@ -1,11 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
-import {
-    type GestureResponderEvent,
-    ScrollView,
-    StyleSheet,
-    useWindowDimensions,
-    View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
     cancelAnimation,
@@ -17,7 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/ModalLayer/Backdrop';
 import { useTiming } from '@/hooks/useTiming';
-import { clamp } from '@/maths';
+
 import { layout, sizes, spacing } from '@/tokens';
 import { styles } from './Sheet.styles';
 import { type SheetGestureHandlers, useSheetGestures } from './useSheetGestures';
@@ -26,8 +20,10 @@ export interface SheetPanelProps extends SheetGestureHandlers {
     isOpen: boolean;
     scrollRef: Ref<ScrollView>;
     height: number;
+    /** At either side of the children. */
+    contentMargin: number;
     onScroll: (offset: number) => void;
-    onTapOutside: (tap: GestureResponderEvent) => void;
+
     onSlidOut: () => void;
     /** Stays in place while the children scroll. */
     header: ReactNode;
@@ -42,8 +38,8 @@ export default function SheetPanel({
     isOpen,
     scrollRef,
     height,
+    contentMargin,
     onScroll,
-    onTapOutside,
     onSlidOut,
     header,
     children,
@@ -52,8 +48,7 @@ export default function SheetPanel({
     onSwipe,
 }: SheetPanelProps): ReactElement {
     const insets = useSafeAreaInsets();
-    // A narrow phone gives up some margin, so that a row of seven days is still seven thumbs wide.
-    const margin = clamp((useWindowDimensions().width - 7 * sizes.target) / 2, 0, spacing.edge);
+
     const timing = useTiming(isOpen ? undefined : CLOSE_MS);
     const [isAtTop, setAtTop] = useState(true);
 
@@ -97,7 +92,7 @@ export default function SheetPanel({
             ]}
         >
             <Animated.View style={[StyleSheet.absoluteFill, dimming]}>
-                <Backdrop onPress={onTapOutside} />
+                <Backdrop onPress={onRequestClose} />
             </Animated.View>
             <Animated.View
                 testID={testID}
@@ -135,7 +130,7 @@ export default function SheetPanel({
                                         styles.content,
                                         isAtTop && styles.scrollsOnlyOnward,
                                         {
-                                            paddingHorizontal: margin,
+                                            paddingHorizontal: contentMargin,
                                             paddingBottom: spacing.edge + insets.bottom,
                                         },
                                     ]}

@@ -5,9 +5,6 @@ const THICKNESS = 8;
 
 export const styles = StyleSheet.create({
     summary: { gap: spacing.tight },
-    beside: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    band: { alignItems: 'flex-end', gap: 3 },
-    bandBelow: { alignItems: 'flex-start' },
 
     track: {
         height: THICKNESS,
