@@ -117,7 +117,7 @@ export class App {
             await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
         };
         await touch('touchStart', 0);
-        await this.page.waitForTimeout(restMs);
+        if (restMs) await this.page.waitForTimeout(restMs);
         for (let step = 1; step <= steps; step++) {
             await touch('touchMove', step / steps);
         }

@@ -83,3 +83,12 @@ for (const by of ['finger', 'mouse']) {
         await expect(app.text('Round 3/10')).toBeVisible();
     });
 }
+
+test('a reset disables its button, and hands the focus on', async ({ app }) => {
+    await app.launch({ quizBest: 8 });
+    await app.goTo('Quiz');
+    await app.button('Reset best score').press('Enter');
+    await app.button('Reset').press('Enter');
+    await expect(app.button('Reset best score')).toBeDisabled();
+    await expect(app.button('Start')).toBeFocused();
+});

@@ -21,14 +21,7 @@
             #root {
                 display: flex;
             }
-            /* Every Tappable. */
-            :is(button:enabled, [role='tab']) {
-                cursor: pointer;
-                touch-action: manipulation;
-            }
-            :is(button:enabled, [role='tab']):active {
-                opacity: 0.7;
-            }
+            
         </style>
     </head>
     <body>

@@ -11,6 +11,7 @@ const PROBES = [
     ['stores', "export { default } from '../components/Icon/Icon';", UPWARD],
     ['stores', "export { useClock } from '@/hooks/useClock';", UPWARD],
     ['components', "export { default } from '@/app/App';", UPWARD],
+    ['components', "export { default } from 'react-native/Libraries/Modal/Modal';", PACKAGE],
     ['text', "export { clock } from '@/services/clock';", UPWARD],
     ['calendar', "export { moonStateAt } from '@/almanac';", UPWARD],
     ...['quiz', 'almanac', 'calendar'].flatMap((folder) => [

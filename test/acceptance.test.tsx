@@ -38,7 +38,7 @@ test('3. Coefficient range', async () => {
         expect(coefficient).toBeLessThanOrEqual(120);
         expect(app.textOfId('day-card-band')).toBe(bandFor(coefficient));
         await app.press('Close');
-        await app.wait(500);
+        await app.finishClosing();
         await app.press('Next month');
     }
 });

@@ -2,13 +2,14 @@
 import datePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, AppState, Modal, Platform, TextInput } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
 import { useSnackbar } from '@/stores/snackbar';
 import { DEFAULTS, plain, QUIZ_ANSWERS } from './cases';
 import { disk } from './fakeFileSystem';
+import { presenter } from './fakeModal';
 
 type Element = ReturnType<typeof screen.getByText>;
 
@@ -23,6 +24,8 @@ export async function launch({ now = '2027-01-06T09:30Z', ...settings } = {}) {
     for (const store of [useSettings, useQuiz, useSnackbar]) {
         store.setState(store.getInitialState());
     }
+
+    presenter.isBusy = false;
     render(<App />);
     await wait(0);
 }
@@ -97,14 +100,27 @@ export async function layOutText(scale: number, width: number) {
     }
 }
 
-/** The card's if a day has been chosen, and otherwise the screen's only one. */
+/** The card's if it is up, and otherwise the screen's only one. */
 export const modal = () => screen.UNSAFE_getAllByType(Modal).at(-1)!;
 
-/** Lets a closing modal go. iOS then reports its dismissal, which Android does not. */
+/** Lets the sheet slide out, its modal go, and the focus move, each in a task of its own. */
 export async function finishClosing(ms = 500) {
-    await wait(ms);
-    if (Platform.OS === 'ios') act(() => modal().props.onDismiss());
-    await wait(50);
+    for (const step of [ms, 20, 30]) await wait(step);
+}
+
+/** Two fingers that lift in the same moment, so that neither tap sees what the other did. */
+export async function tapTogether(...elements: Element[]) {
+    await act(async () => elements.forEach((each) => fireEvent.press(each, { nativeEvent: {} })));
+    await wait(500);
+}
+
+/** A tap on a field and then keys, which replace what is selected. A tap on iOS skips `selectTextOnFocus`. */
+export function tapAndType(field: Element, keys: string) {
+    const { value, selectTextOnFocus } = field.props;
+    fireEvent(field, 'focus');
+    const atFocus = selectTextOnFocus && Platform.OS === 'android' ? 0 : value.length;
+    const [start, end] = TextInput.prototype.setSelection.mock.lastCall ?? [atFocus, value.length];
+    fireEvent.changeText(field, value.slice(0, start) + keys + value.slice(end));
 }
 
 export async function setAppState(state: string) {
@@ -119,12 +135,16 @@ export async function setAppState(state: string) {
 export async function pick(label: 'Date' | 'Time', picked: Date | null) {
     if (Platform.OS === 'ios') {
         const picker = screen.getByLabelText(label);
+        // It shows its minimum in place of an earlier value, and what it shows cannot be picked again.
+        const value = Math.max(picker.props.date, picker.props.minimumDate ?? -Infinity);
+        const isShown =
+            label === 'Date' && picked?.toDateString() === new Date(value).toDateString();
         await act(async () =>
-            picked
+            picked && !isShown
                 ? picker.props.onChange({ nativeEvent: { timestamp: picked.getTime() } })
                 : picker.props.onPickerDismiss(),
         );
-        return { ...picker.props, value: picker.props.date };
+        return { ...picker.props, value };
     }
     const { open } = label === 'Date' ? datePickerModule : timePickerModule;
     const action = picked ? `${label.toLowerCase()}SetAction` : 'dismissedAction';
@@ -136,14 +156,33 @@ export async function pick(label: 'Date' | 'Time', picked: Date | null) {
 /** The time picker works in UTC, whatever the device's zone. */
 export const pickTime = (time: string) => pick('Time', new Date(`2027-01-06T${time}Z`));
 
+const nativeSlider = () => screen.getByTestId('latitude-slider');
+
+/** The native thumb stays where the finger left it, until its `value` changes. */
+export const thumb = { at: 0 };
+
+async function followingThumb(action: () => Promise<unknown>) {
+    const before = nativeSlider().props.value;
+    await action();
+    if (nativeSlider().props.value !== before) thumb.at = nativeSlider().props.value ?? 0;
+}
+
+/** `alongside` is another native event of the same moment, which arrives just after. */
 export async function slider(
     event: 'SlidingStart' | 'ValueChange' | 'SlidingComplete',
     value: number,
+    alongside = () => {},
 ) {
-    const native = screen.getByTestId('latitude-slider');
-    await act(async () => native.props[`onRNCSlider${event}`]({ nativeEvent: { value } }));
-    await wait(0);
+    thumb.at = value;
+    await followingThumb(() =>
+        act(async () => nativeSlider().props[`onRNCSlider${event}`]({ nativeEvent: { value } })),
+    );
+    await wait(5);
+    await followingThumb(() => act(async () => alongside()));
+    await followingThumb(() => wait(100));
 }
+
+export const startScroll = () => fireEvent(nativeSlider(), 'scrollBeginDrag');
 
 export async function slideTo(latitude: number) {
     await slider('SlidingStart', 0);

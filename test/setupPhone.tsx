@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { device } from './device';
 
@@ -8,6 +8,7 @@ jest.mock(
     'react-native-safe-area-context',
     () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => jest.requireActual('./fakeModal'));
 jest.mock('expo-splash-screen');
 jest.mock('expo-font', () => ({ isLoaded: () => true }));
 
@@ -30,6 +31,8 @@ jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleMaterial
 View.prototype.getBoundingClientRect = function () {
     return { top: device.topOf(this.props) };
 };
+
+TextInput.prototype.setSelection = jest.fn();
 
 setUpTests();
 

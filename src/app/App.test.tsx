@@ -60,12 +60,12 @@ test.each([
     await app.tap(screen.getAllByTestId(/^day-\d{4}/)[0]);
     expect(screen.getByTestId('day-card-name')).toBeOnTheScreen();
     await app.press('Close');
-    await app.wait(500);
+    await app.finishClosing();
     await app.goTo('Predict');
     expect(screen.getByTestId('prediction-name')).toBeOnTheScreen();
 });
 
-test('a record stored by 1.0.0 opens whole, and is left as it is', async () => {
+test('a record stored by 1.0.0 or 1.1.0 opens whole, and is left as it is', async () => {
     const stored = '{"latitudeDeg":-34,"quizBest":8,"schemaVersion":1}';
     disk.put(stored);
     await app.launch();

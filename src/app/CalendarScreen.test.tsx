@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import * as app from '@test/phone';
 import * as dayCell from '@/components/MonthGrid/DayCell';
 
@@ -89,7 +90,7 @@ test('opening the card or stepping a day renders at most two cells', async () =>
     for (const action of [
         () => app.openCard('2027-02-15'),
         () => app.press('Next day'),
-        () => app.press('Close'),
+        () => app.press('Close').then(() => app.finishClosing()),
         () => app.openCard('2027-02-03'),
         () => app.wait(60_000),
     ]) {
@@ -150,6 +151,18 @@ describe('when the month ends', () => {
         ]);
     });
 
+    test('an open card only delays that', async () => {
+        await app.openCard('2027-01-28');
+        await comeBackOn('2027-02-03T08:00Z');
+        await app.press('Close');
+        await app.finishClosing();
+        expect([app.monthTitle(), app.lastFocused().testID]).toEqual([
+            'February 2027',
+            'go-to-month',
+        ]);
+        expect(app.cell('2027-02-03')).toHaveStyle({ borderColor: '#FF4500' });
+    });
+
     test('a month that was paged to stays', async () => {
         await app.press('Previous month');
         await comeBackOn('2027-02-01T08:00Z');
@@ -189,4 +202,82 @@ test.each([674, 372])('six weeks fill a height of %d, and fit in it', async (hei
     await launchAtCalendar({ now: '2027-08-10T12:00Z' });
     fireEvent(screen.getByTestId('weeks'), 'layout', { nativeEvent: { layout: { height } } });
     expect(app.cell('2027-08-31')).toHaveStyle({ height: Math.floor(height / 6) });
+});
+
+describe('two taps in the same moment', () => {
+    const TARGETS = {
+        day: () => app.cell('2027-01-20'),
+        title: () => screen.getByTestId('go-to-month'),
+        arrow: () => app.button('Next month'),
+        today: () => app.button('Go to today'),
+    };
+    const shownModals = () =>
+        [screen.queryByTestId('day-card'), screen.queryByLabelText('Year')].filter(Boolean);
+
+    test.each([
+        ['day', 'title'],
+        ['title', 'day'],
+        ['day', 'arrow'],
+        ['day', 'today'],
+    ])('on the %s and the %s open one modal, and everything works afterwards', async (...names) => {
+        await launchAtCalendar();
+        await app.tapTogether(...names.map((name) => TARGETS[name]()));
+        for (const next of [TARGETS.title, TARGETS.day, TARGETS.arrow]) {
+            expect(shownModals()).toHaveLength(1);
+            await app.press('Close');
+            await app.finishClosing();
+            expect(shownModals()).toHaveLength(0);
+            await app.tapTogether(next());
+        }
+        expect(app.monthTitle()).toBe('February 2027');
+    });
+});
+
+describe('for a screen reader', () => {
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
+    /** What is announced, and what the focus moves to. */
+    async function heardDuring(action: () => Promise<unknown>) {
+        jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+        announce.mockClear();
+        await action();
+        await app.finishClosing();
+        return [...announce.mock.calls.flat(), app.lastFocused()?.accessibilityLabel].filter(
+            Boolean,
+        );
+    }
+
+    test('the month is a heading, which neither hides its button nor speaks by itself', async () => {
+        await launchAtCalendar();
+        const heading = screen.getByRole('heading', { name: 'January 2027' });
+        expect([heading.props.accessible, heading.children]).toEqual([true, []]);
+        expect(app.button('January 2027, go to month')).toBeEnabled();
+        expect(
+            screen.root.findAll(({ props }) => props['aria-live'] ?? props.accessibilityLiveRegion),
+        ).toEqual([]);
+    });
+
+    test('a change of month is spoken once, however it is made', async () => {
+        await launchAtCalendar({ now: '1900-03-10T12:00Z' });
+        const back = () => app.press('Previous month');
+        expect(await heardDuring(back)).toEqual(['February 1900']);
+        expect(await heardDuring(back)).toEqual(['January 1900, go to month']);
+        expect(await heardDuring(() => app.press('Go to today'))).toEqual(['March 1900']);
+        await app.tap(screen.getByTestId('go-to-month'));
+        expect(await heardDuring(() => app.press('Jul'))).toEqual(['July 1900, go to month']);
+    });
+});
+
+test("where the grid scrolls, today's cell is in view at first and on each return", async () => {
+    const lastScroll = () => jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
+    const layOut = (view, layout) => fireEvent(view, 'layout', { nativeEvent: { layout } });
+    await launchAtCalendar({ now: '2026-11-30T12:00Z' });
+    layOut(screen.UNSAFE_getAllByType(ScrollView).at(-1), { height: 400 });
+    layOut(screen.getByTestId('weeks'), { y: 40, height: 432 });
+    // The 30th is alone in the sixth week, whose foot is 77 points below the fold.
+    expect(lastScroll()).toBeGreaterThanOrEqual(77);
+    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await app.press('Next month');
+    expect(lastScroll()).toBeUndefined();
+    await app.press('Go to today');
+    expect(lastScroll()).toBeGreaterThanOrEqual(77);
 });

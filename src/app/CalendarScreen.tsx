@@ -1,34 +1,44 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { localDayOf } from '@/calendar/localTime';
 import { selectedDayOf } from '@/calendar/months';
 import DayCard from '@/components/DayCard/DayCard';
 import MonthGrid from '@/components/MonthGrid/MonthGrid';
-import MonthHeader from '@/components/MonthPicker/MonthHeader';
+import MonthHeader from '@/components/MonthHeader/MonthHeader';
 import MonthPicker from '@/components/MonthPicker/MonthPicker';
 import Screen from '@/components/Screen/Screen';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCalendarView } from '@/hooks/useCalendarView';
 import { useClock } from '@/hooks/useClock';
+import { useOneModal } from '@/hooks/useOneModal';
+import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
-import { monthTitles } from '@/text/dates';
+
 import type { ScreenProps } from './routes';
 
 export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
     const clock = useClock();
     const today = localDayOf(clock.now, clock.zone);
     const hemisphere = useHemisphere();
-    const [isCardOpen, setCardOpen] = useState(false);
-    const [isPicking, setPicking] = useState(false);
-    const { view, showDay, selectDay, showMonth, showToday, changeDay, changeMonth } =
-        useCalendarView(today, isCardOpen);
+    const { modalUp, openModal, showModal, closeModal, reportGone } = useOneModal<
+        'card' | 'picker'
+    >();
+    const {
+        view,
+        isBehind,
+        returnCount,
+        showDay,
+        selectDay,
+        showMonth,
+        showToday,
+        changeDay,
+        changeMonth,
+    } = useCalendarView(today);
+    const { scrolling, showDownTo } = useScrollIntoView();
     const selectedDay = selectedDayOf(view);
     const cellsRef = useRef<(View | null)[]>([]);
     const titleRef = useRef<View>(null);
     const isBoundForLatitude = useRef(false);
-    // The card speaks for itself when it is what changed the month.
-    useAnnouncement(selectedDay === null ? monthTitles(view)[0] : null);
 
     useEffect(
         () => navigation.addListener('tabPress', () => navigation.isFocused() && showToday()),
@@ -37,33 +47,46 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
 
     function openCard(dayOfMonth: number): void {
         selectDay(dayOfMonth);
-        setCardOpen(true);
-        isBoundForLatitude.current = false;
+        showModal('card');
     }
 
     function closeForLatitude(): void {
         isBoundForLatitude.current = true;
-        setCardOpen(false);
+        closeModal();
+    }
+
+    function leaveModal(): void {
+        reportGone();
+        selectDay(null);
     }
 
     // A phone detaches a hidden tab, so the change of tab waits for the card's modal to go.
     function leaveCard(): void {
+        leaveModal();
         if (isBoundForLatitude.current) {
+            isBoundForLatitude.current = false;
             navigation.navigate('Predict', { goesToLatitude: true });
         } else if (view.selectedDay !== null) {
-            moveFocusTo({ current: cellsRef.current[view.selectedDay] });
+            moveFocusTo(isBehind ? titleRef : { current: cellsRef.current[view.selectedDay] });
         }
+    }
+
+    function leavePicker(): void {
+        leaveModal();
+        moveFocusTo(titleRef);
     }
 
     return (
         <>
             <Screen
+                scrolling={scrolling}
                 title={
                     <MonthHeader
                         year={view.year}
                         month={view.month}
                         titleRef={titleRef}
-                        onPick={() => setPicking(true)}
+                        isCovered={modalUp !== null}
+                        onPick={() => showModal('picker')}
                         onToday={showToday}
                         onStep={changeMonth}
                     />
@@ -75,24 +98,26 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
                     today={today}
                     hemisphere={hemisphere}
                     cellsRef={cellsRef}
+                    returnCount={returnCount}
+                    showDownTo={showDownTo}
                     onOpen={openCard}
                 />
             </Screen>
             <MonthPicker
-                from={isPicking ? view : null}
+                from={openModal === 'picker' ? view : null}
                 onChoose={showMonth}
-                onClose={() => setPicking(false)}
-                onHidden={() => moveFocusTo(titleRef)}
+                onClose={closeModal}
+                onHidden={leavePicker}
             />
-            {selectedDay !== null && (
+            {modalUp === 'card' && selectedDay !== null && (
                 <DayCard
                     day={selectedDay}
                     clock={clock}
                     hemisphere={hemisphere}
-                    isOpen={isCardOpen}
+                    isOpen={openModal === 'card'}
                     onChoose={showDay}
                     onStep={changeDay}
-                    onClose={() => setCardOpen(false)}
+                    onClose={closeModal}
                     onChangeLatitude={closeForLatitude}
                     onHidden={leaveCard}
                 />

@@ -14,6 +14,7 @@ export default function PredictScreen({ navigation, route }: ScreenProps<'Predic
     const { instant, ...entry } = useFutureMoment(reading);
     const scrollRef = useRef<ScrollView>(null);
     const sliderRef = useRef<View>(null);
+    const scrollCountRef = useRef(0);
 
     const goesToLatitude = route.params?.goesToLatitude;
     useEffect(() => {
@@ -25,9 +26,15 @@ export default function PredictScreen({ navigation, route }: ScreenProps<'Predic
     }, [goesToLatitude, navigation]);
 
     return (
-        <Screen title="Predict" scrollRef={scrollRef}>
+        <Screen
+            title="Predict"
+            scrolling={{
+                ref: scrollRef,
+                onScrollBeginDrag: () => void (scrollCountRef.current += 1),
+            }}
+        >
             <MomentFields {...entry} reading={reading} />
-            <Prediction instant={instant} sliderRef={sliderRef} />
+            <Prediction instant={instant} sliderRef={sliderRef} scrollCountRef={scrollCountRef} />
             <EventList after={instant} />
         </Screen>
     );

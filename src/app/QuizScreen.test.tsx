@@ -154,3 +154,26 @@ test('a score is no new best when the file, unreadable at launch, turns out to h
     await app.playRounds([true, ...Array(9).fill(false)]);
     expect([shows('1/10'), shows('New best!'), shows('Best: 8/10')]).toEqual([true, false, true]);
 });
+
+test('a score counts against the stored best, which may have been reset elsewhere', async () => {
+    await startQuiz({ quizBest: 10 });
+    disk.put(JSON.stringify({ ...disk.record, quizBest: null }));
+    await app.playRounds([true, true, ...Array(8).fill(false)]);
+    expect([shows('New best!'), shows('Best: 2/10'), disk.record.quizBest]).toEqual([
+        true,
+        true,
+        2,
+    ]);
+});
+
+test.each([
+    [null, false],
+    [0, true],
+])('with a best of %p, Reset is enabled: %p', async (quizBest, isEnabled) => {
+    await app.launch({ quizBest });
+    await app.goTo('Quiz');
+    await app.press('Reset best score');
+    expect(shows('This cannot be undone.')).toBe(isEnabled);
+    if (isEnabled) await app.press('Reset');
+    expect(app.button('Reset best score')).toBeDisabled();
+});

@@ -4,12 +4,11 @@ import { Platform } from 'react-native';
 import Tappable from '@/components/Button/Tappable';
 import { styles } from './Tabs.styles';
 
-// In a browser only a true button takes the focus and answers keys by itself.
+// In a browser Pressable answers Enter whatever its role, but Space only as a button.
 const KEYBOARD = Platform.select<object>({
     web: {
-        tabIndex: 0,
         onKeyDown: (event: KeyboardEvent<HTMLElement>) =>
-            [' ', 'Enter'].includes(event.key) && event.currentTarget.click(),
+            event.key === ' ' && event.currentTarget.click(),
     },
 });
 

@@ -1,7 +1,13 @@
 import { clamp, mod } from '@/maths';
 import type { ClockReading, Zone } from '@/types/calendar';
 import { FIRST_DAY, LAST_DAY, MS_PER_DAY, MS_PER_MINUTE } from './days';
-import { instantsAtWall, type LocalFields, wallMsAt, wallMsOfFields } from './localTime';
+import {
+    instantsAtWall,
+    type LocalFields,
+    localDayOf,
+    wallMsAt,
+    wallMsOfFields,
+} from './localTime';
 
 export type MomentProblem =
     'incompleteDate' | 'incompleteTime' | 'past' | 'tooEarly' | 'tooLate' | 'clockTooLate';
@@ -18,7 +24,12 @@ export function lastMoment(zone: Zone): Date {
     return instantsAtWall(LAST_WALL_MS, zone)[0];
 }
 
-export function nearestMomentInRange(instant: Date, zone: Zone): Date {
+/** When the local date began, or the nearest date in range. Unlike now, it holds all day. */
+export function firstMomentOfToday({ now, zone }: ClockReading): Date {
+    return instantsAtWall(clamp(localDayOf(now, zone), FIRST_DAY, LAST_DAY) * MS_PER_DAY, zone)[0];
+}
+
+function nearestMomentInRange(instant: Date, zone: Zone): Date {
     const wallMs = wallMsAt(instant, zone);
     const nearest = clamp(wallMs, FIRST_WALL_MS, LAST_WALL_MS);
     return nearest === wallMs ? instant : instantsAtWall(nearest, zone)[0];

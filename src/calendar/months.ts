@@ -2,6 +2,8 @@ import { clamp } from '@/maths';
 import type { CalendarMonth, CalendarView, EpochDay } from '@/types/calendar';
 import { dateOfDay, dayOfDate, FIRST_DAY, isDayInRange, LAST_DAY } from './days';
 
+export const MONTHS: readonly number[] = Array.from({ length: 12 }, (_, index) => index + 1);
+
 /** A month that starts late in a week reaches into a sixth. */
 export const MOST_WEEKS = 6;
 

@@ -3,6 +3,10 @@ import { dateOfDay, FIRST_DAY, LAST_DAY } from './days';
 export const FIRST_YEAR = dateOfDay(FIRST_DAY).year;
 export const LAST_YEAR = dateOfDay(LAST_DAY).year;
 
+export function isYearInRange(year: number): boolean {
+    return year >= FIRST_YEAR && year <= LAST_YEAR;
+}
+
 const DIGIT = /\p{Nd}/u;
 
 /** Unicode keeps each script's digits in a run from 0 to 9, and some runs follow each other. */
@@ -22,5 +26,5 @@ export function readYear(text: string): number | null {
         return null;
     }
     const year = Number(digits.map(valueOf).join(''));
-    return year >= FIRST_YEAR && year <= LAST_YEAR ? year : null;
+    return isYearInRange(year) ? year : null;
 }

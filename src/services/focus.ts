@@ -1,5 +1,5 @@
 import type { RefObject } from 'react';
-import { AccessibilityInfo, type HostInstance } from 'react-native';
+import { AccessibilityInfo, type HostInstance, type TextInput } from 'react-native';
 
 /** Moves the screen reader's cursor to a view. */
 export function moveFocusTo(target: RefObject<HostInstance | null>): void {
@@ -9,4 +9,8 @@ export function moveFocusTo(target: RefObject<HostInstance | null>): void {
             AccessibilityInfo.sendAccessibilityEvent(target.current, 'focus');
         }
     });
+}
+
+export function selectText(field: TextInput | null, length: number): void {
+    field?.setSelection(0, length);
 }

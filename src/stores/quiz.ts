@@ -3,7 +3,7 @@ import { afterReveal, IDLE_SESSION, isNewBest, newSession, withAnswer } from '@/
 import { haptics } from '@/services/haptics';
 import type { PhaseName } from '@/types/moon';
 import type { QuizSession } from '@/types/quiz';
-import { saveScoreIfBest, useSettings } from './settings';
+import { loadSettings, saveScoreIfBest, useSettings } from './settings';
 
 interface QuizState {
     session: QuizSession;
@@ -26,18 +26,24 @@ export function answerRound(chosen: PhaseName): void {
     }
 }
 
+function claimIfBest(score: number): void {
+    if (isNewBest(score, useSettings.getState().settings.quizBest)) {
+        useQuiz.setState({ beatBest: true });
+        void saveScoreIfBest(score);
+    }
+}
+
 export function endReveal(): void {
     const { session } = useQuiz.getState();
     const next = afterReveal(session);
     if (next === session) {
         return;
     }
-    const beatBest =
-        next.state === 'finished' &&
-        isNewBest(next.score, useSettings.getState().settings.quizBest);
-    useQuiz.setState({ session: next, beatBest });
-    if (beatBest) {
-        void saveScoreIfBest(next.score);
+    useQuiz.setState({ session: next, beatBest: false });
+    if (next.state === 'finished') {
+        claimIfBest(next.score);
+        // The best in memory may be one that another browser tab has since reset.
+        void loadSettings().then(() => claimIfBest(next.score));
     }
 }
 

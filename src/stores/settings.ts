@@ -54,6 +54,9 @@ async function readStored(): Promise<void> {
 }
 
 async function saveChanges(): Promise<void> {
+    if (useSettings.getState().unsaved.length === 0) {
+        return;
+    }
     // Reading first keeps what this run has not seen: a file that was unreadable at launch, or
     // what another browser tab has saved.
     await readStored();
@@ -83,6 +86,16 @@ export function loadSettings(): Promise<void> {
 
 export function saveLatitude(latitudeDeg: number): Promise<void> {
     return applyChange((settings) => ({ ...settings, latitudeDeg }));
+}
+
+/**
+ * The slider was let go. On the value that it had, that is no choice to put over a file that is yet
+ * to be read, but it does try again a save that failed.
+ */
+export function settleLatitude(latitudeDeg: number): Promise<void> {
+    return latitudeDeg === useSettings.getState().settings.latitudeDeg
+        ? enqueue(saveChanges)
+        : saveLatitude(latitudeDeg);
 }
 
 export function saveScoreIfBest(score: number): Promise<void> {

@@ -8,24 +8,25 @@ export type DateFormat = (day: EpochDay) => string;
 const GREGORIAN = { calendar: 'gregory', numberingSystem: 'latn', timeZone: 'UTC' };
 
 /** Hermes ignores the calendar and digits asked for. Better English than a Persian or Thai year. */
-function chooseLocale(): string | undefined {
+function chooseLocale(): string {
     const numeric = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
     const known = new Intl.DateTimeFormat(undefined, { ...GREGORIAN, ...numeric });
     const numbers = known.format(noonOf(dayOfDate(2027, 11, 22))).match(/\d+/g) ?? [];
     return ['2027', '11', '22'].every((part) => numbers.some((each) => each === part))
-        ? undefined
+        ? known.resolvedOptions().locale
         : 'en-GB';
 }
 
-// Chosen on first use, since the first screen shows no date in words.
-let chosen: { locale: string | undefined } | undefined;
+// Chosen on first use, since the first screen shows no date in words. It then holds until the next
+// launch, or a change of the device's language would reach only the formatters not yet made.
+let locale: string | undefined;
 
 /** Formatters are slow to make, so each is made once, when first used. */
 export function dateFormat(fields: Intl.DateTimeFormatOptions): DateFormat {
     let formatter: Intl.DateTimeFormat | undefined;
     return (day) => {
-        chosen ??= { locale: chooseLocale() };
-        formatter ??= new Intl.DateTimeFormat(chosen.locale, { ...GREGORIAN, ...fields });
+        locale ??= chooseLocale();
+        formatter ??= new Intl.DateTimeFormat(locale, { ...GREGORIAN, ...fields });
         return formatter.format(noonOf(day));
     };
 }

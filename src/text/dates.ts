@@ -1,12 +1,8 @@
-import { dateOfDay, dayOfDate } from '@/calendar/days';
+import { dateOfDay } from '@/calendar/days';
 import { localDayOf, localFieldsOf, nearestMinuteOf, UTC } from '@/calendar/localTime';
-import type { CalendarMonth, EpochDay, LocalClock } from '@/types/calendar';
+import type { EpochDay, LocalClock } from '@/types/calendar';
 import { dateFormat } from './dateFormats';
 
-const MONTH_TITLES = (['long', 'short', 'numeric'] as const).map((month) =>
-    dateFormat({ month, year: 'numeric' }),
-);
-const SHORT_MONTH = dateFormat({ month: 'short' });
 const WEEKDAY = dateFormat({ weekday: 'short' });
 const DAY = { day: 'numeric', month: 'short' } as const;
 const BARE_DAY = dateFormat(DAY);
@@ -29,16 +25,6 @@ export const DAY_TITLES = [
     BARE_DAY,
     dateFormat({ ...DAY, month: 'numeric' }),
 ];
-
-/** From "January 2027" down to "1/2027". */
-export function monthTitles({ year, month }: CalendarMonth): string[] {
-    return MONTH_TITLES.map((title) => title(dayOfDate(year, month, 1)));
-}
-
-/** 1 is January. */
-export function shortMonthName(month: number): string {
-    return SHORT_MONTH(dayOfDate(2024, month, 1));
-}
 
 /** Right-to-left text is drawn out of order in English unless it is set apart. It wraps only at a comma. */
 function amidEnglish(texts: string[]): string {

@@ -6,8 +6,10 @@ const A_MONDAY = dayOfDate(2024, 1, 1);
 /** The most letters that fit a seventh of a phone's width. */
 const COLUMN_LETTERS = 4;
 
+const ENGLISH_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
 interface WeekdayHeadings {
-    /** The short names, or the initials in a language whose short names are whole words. */
+    /** The short names if they fit, or else the language's own initials, or else English names. */
     usual: string[];
     initials: string[];
 }
@@ -19,13 +21,10 @@ function namesOf(weekday: 'short' | 'narrow'): string[] {
 
 function listHeadings(): WeekdayHeadings {
     const [short, narrow] = [namesOf('short'), namesOf('narrow')];
-    const cutTo = (letters: number): string[] => short.map((name) => name.slice(0, letters));
     const fits = short.every((name) => name.length <= COLUMN_LETTERS);
-    // A language with no initials of its own, such as Urdu or Swahili, is given English ones.
-    const areBorrowed = narrow.join('') === 'MTWTFSS' && cutTo(1).join('') !== 'MTWTFSS';
-    return areBorrowed
-        ? { usual: cutTo(COLUMN_LETTERS), initials: cutTo(2) }
-        : { usual: fits ? short : narrow, initials: narrow };
+    // A language with no initials of its own, such as Urdu or Swahili, is given English ones by Intl.
+    const hasOwnInitials = narrow.join('') !== 'MTWTFSS';
+    return { usual: fits ? short : hasOwnInitials ? narrow : ENGLISH_NAMES, initials: narrow };
 }
 
 let headings: WeekdayHeadings | undefined;

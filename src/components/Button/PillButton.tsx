@@ -1,14 +1,16 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, Text, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { type StyleProp, Text, type View, type ViewStyle } from 'react-native';
 import { layout, typography } from '@/tokens';
 import { styles } from './Button.styles';
 import Tappable from './Tappable';
 
 interface PillButtonProps {
+    ref?: Ref<View>;
     text: string;
     /** What a screen reader says, if the text is not enough. */
     label?: string;
     onPress: () => void;
+    disabled?: boolean;
     /** Grey rather than the accent. */
     quiet?: boolean;
     style?: StyleProp<ViewStyle>;
@@ -16,19 +18,23 @@ interface PillButtonProps {
 }
 
 export default function PillButton({
+    ref,
     text,
     label,
     onPress,
+    disabled,
     quiet = false,
     style,
     testID,
 }: PillButtonProps): ReactElement {
     return (
         <Tappable
+            ref={ref}
             testID={testID}
+            disabled={disabled}
             aria-label={label}
             onPress={onPress}
-            style={[styles.pill, !quiet && styles.accent, style]}
+            style={[styles.pill, !quiet && styles.accent, disabled && styles.disabled, style]}
         >
             <Text style={[typography.strong, layout.centredText, !quiet && styles.onAccent]}>
                 {text}

@@ -1,9 +1,16 @@
-import type { ReactElement } from 'react';
-import { type GestureResponderEvent, Pressable } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { type GestureResponderEvent, Pressable, type View, type ViewProps } from 'react-native';
 import { guardTap } from '@/stores/tapGuard';
 import { colors } from '@/tokens';
 import { styles } from './Button.styles';
-import type { TappableProps } from './Tappable.types';
+
+interface TappableProps extends ViewProps {
+    onPress?: (tap: GestureResponderEvent) => void;
+    disabled?: boolean;
+    /** Every tap counts. Otherwise a double tap acts once, since it may land on something new. */
+    repeatable?: boolean;
+    ref?: Ref<View>;
+}
 
 const RIPPLE = { color: colors.ripple, foreground: true };
 

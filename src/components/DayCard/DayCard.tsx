@@ -69,14 +69,14 @@ export default function DayCard({
         showFigures();
     }
 
-    function startAtTop(): void {
-        showFigures();
+    function focusTitle(): void {
         moveFocusTo(titleRef);
     }
 
     function jumpTo(other: EpochDay): void {
         onChoose(other);
-        startAtTop();
+        showFigures();
+        focusTitle();
     }
 
     return (
@@ -87,7 +87,7 @@ export default function DayCard({
             scrollRef={scrollRef}
             preferredHeight={CARD_HEIGHT}
             contentMargin={margin}
-            onShow={startAtTop}
+            onShow={focusTitle}
             onRequestClose={onClose}
             onHidden={onHidden}
             onSwipe={step}

@@ -1,9 +1,9 @@
-import { type ReactElement, type RefObject, useEffect } from 'react';
+import type { ReactElement, RefObject } from 'react';
 import { Text, View } from 'react-native';
 import { isDayInRange } from '@/calendar/days';
 import RoundButton from '@/components/Button/RoundButton';
-import { useTextRoom } from '@/hooks/useTextRoom';
-import { moveFocusTo } from '@/services/focus';
+import StepButton from '@/components/Button/StepButton';
+import { useTextRoom } from '@/components/TextGauge/useTextRoom';
 import { DAY_TITLES, spokenDayText } from '@/text/dates';
 import { figuresTimeWordings } from '@/text/dayCard';
 import { firstThatFits } from '@/text/fitting';
@@ -32,15 +32,13 @@ export default function DayPager({
     const [room, gauge] = useTextRoom();
     const isCrowded = room < NEEDED_WIDTH;
     const wordings = figuresTimeWordings(day, clock);
-    const hasPrevious = isDayInRange(day - 1);
-    const hasNext = isDayInRange(day + 1);
-
-    // An arrow that becomes disabled would drop the focus outside the dialog.
-    useEffect(() => {
-        if (!hasPrevious || !hasNext) {
-            moveFocusTo(titleRef);
-        }
-    }, [hasPrevious, hasNext, titleRef]);
+    const arrow = {
+        quiet: true,
+        unit: 'day',
+        canStep: (steps: number) => isDayInRange(day + steps),
+        onStep,
+        focusAtLimit: titleRef,
+    };
 
     const time = (
         <Text
@@ -57,14 +55,7 @@ export default function DayPager({
         <>
             <View style={styles.pager}>
                 <View style={styles.pill}>
-                    <RoundButton
-                        quiet
-                        repeatable
-                        icon="chevron-back"
-                        label="Previous day"
-                        disabled={!hasPrevious}
-                        onPress={() => onStep(-1)}
-                    />
+                    <StepButton {...arrow} step={-1} />
                     <View
                         ref={titleRef}
                         accessible
@@ -89,14 +80,7 @@ export default function DayPager({
                         </Text>
                         {!isCrowded && time}
                     </View>
-                    <RoundButton
-                        quiet
-                        repeatable
-                        icon="chevron-forward"
-                        label="Next day"
-                        disabled={!hasNext}
-                        onPress={() => onStep(1)}
-                    />
+                    <StepButton {...arrow} step={1} />
                 </View>
                 <RoundButton quiet icon="close" label="Close" onPress={onClose} />
             </View>

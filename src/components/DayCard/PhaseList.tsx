@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import { phasesAfter } from '@/almanac/dayMoon';
 import { dateOfDay } from '@/calendar/days';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
 import { layout, typography } from '@/tokens';
 import type { EpochDay, LocalClock } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Text, View } from 'react-native';
 import { seasonFrom, springDaysFrom } from '@/almanac/dayTides';
 import { dateOfDay } from '@/calendar/days';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
 import { layout, typography } from '@/tokens';
 import type { EpochDay, Zone } from '@/types/calendar';
 import { styles } from './DayCard.styles';

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 import { tideWeekAround } from '@/almanac/dayTides';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
 import type { EpochDay, Zone } from '@/types/calendar';
 import { styles } from './TideStrip.styles';
 import TideStripDay from './TideStripDay';

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import {} from '@/tokens';
 
 export const styles = StyleSheet.create({
     // Stays at the right when large text gives it a line of its own.

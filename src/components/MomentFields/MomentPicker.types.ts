@@ -8,8 +8,4 @@ export interface MomentPickerProps {
     reading: ClockReading;
     /** A finished choice. Not called when a picker is cancelled. */
     onChoose: (text: string) => void;
-    /** In a browser, a key has changed the field, and more may follow. */
-    onType: (text: string) => void;
-    /** In a browser, Enter was pressed or the field was left. */
-    onFinish: () => void;
 }

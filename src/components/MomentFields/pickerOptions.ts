@@ -1,4 +1,4 @@
-import { lastMoment, nearestMomentInRange } from '@/calendar/futureMoment';
+import { firstMomentOfToday, lastMoment } from '@/calendar/futureMoment';
 import { instantsAtWall, localFieldsOf, UTC, wallMsOfFields } from '@/calendar/localTime';
 import type { ClockReading } from '@/types/calendar';
 import type { MomentPickerProps } from './MomentPicker.types';
@@ -16,10 +16,9 @@ interface PickerOptions extends PickerLimits {
 }
 
 /** Android's time picker ignores limits, so no time picker gets any: checkMoment decides. */
-export function pickerLimits(part: 'date' | 'time', { now, zone }: ClockReading): PickerLimits {
-    // The library throws when the minimum is after the maximum, as now would be after 2100.
+export function pickerLimits(part: 'date' | 'time', reading: ClockReading): PickerLimits {
     return part === 'date'
-        ? { minimumDate: nearestMomentInRange(now, zone), maximumDate: lastMoment(zone) }
+        ? { minimumDate: firstMomentOfToday(reading), maximumDate: lastMoment(reading.zone) }
         : {};
 }
 
@@ -34,10 +33,14 @@ export function pickerOptions({
     // word. So the time is picked in UTC, which skips none, and the date at noon.
     const zone = part === 'time' ? UTC : reading.zone;
     const shown = part === 'time' ? fields : { ...fields, time: '12:00' };
+    const [value] = instantsAtWall(wallMsOfFields(shown), zone);
+    const { minimumDate, maximumDate } = pickerLimits(part, reading);
     return {
-        ...pickerLimits(part, reading),
+        // Given a minimum after its value, iOS shows the minimum and tells nobody.
+        minimumDate: minimumDate && minimumDate > value ? value : minimumDate,
+        maximumDate,
         mode: part,
-        value: instantsAtWall(wallMsOfFields(shown), zone)[0],
+        value,
         timeZoneName: part === 'time' ? 'UTC' : undefined,
         onValueChange: (_event, picked) => onChoose(localFieldsOf(picked, zone)[part]),
     };

@@ -1,9 +1,10 @@
-import type { ReactElement, RefObject } from 'react';
+import { type ReactElement, type RefObject, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { moonStateAt } from '@/almanac';
 import { noonOf, weekdayOf } from '@/calendar/days';
 import { daysOf, MOST_WEEKS } from '@/calendar/months';
 import Discs from '@/components/MoonDisc/Discs';
+import { spacing } from '@/tokens';
 import type { CalendarMonth, EpochDay } from '@/types/calendar';
 import type { Hemisphere } from '@/types/moon';
 import DayCell from './DayCell';
@@ -16,6 +17,9 @@ interface MonthGridProps extends CalendarMonth {
     hemisphere: Hemisphere;
     /** Is given the cells, by day of the month. */
     cellsRef: RefObject<(View | null)[]>;
+    /** Each change brings today's cell back into view. */
+    returnCount: number;
+    showDownTo: (depth: number) => void;
     onOpen: (dayOfMonth: number) => void;
 }
 
@@ -25,9 +29,11 @@ export default function MonthGrid({
     today,
     hemisphere,
     cellsRef,
+    returnCount,
+    showDownTo,
     onOpen,
 }: MonthGridProps): ReactElement {
-    const { cellWidth, cellHeight, discSize, discInset, minHeight, onLayout, gauge } =
+    const { cellWidth, cellHeight, discSize, discInset, weeksTop, minHeight, onLayout, gauge } =
         useGridSizes();
     const width = 7 * cellWidth;
     const cellSize = {
@@ -44,6 +50,15 @@ export default function MonthGrid({
         y: (Math.floor((blanks + index) / 7) + 1) * cellHeight - discInset - discSize / 2,
         phaseAngleDeg,
     }));
+
+    // Where the grid has to scroll, today's week is in view at first, on a return and in a new layout.
+    const showToday = useEffectEvent(() => {
+        if (days.includes(today)) {
+            const weekCount = Math.floor((blanks + today - days[0]) / 7) + 1;
+            showDownTo(weeksTop + weekCount * cellHeight + spacing.edge);
+        }
+    });
+    useEffect(() => showToday(), [today, returnCount, weeksTop, cellHeight, showDownTo]);
 
     return (
         <View style={[styles.grid, { width }]}>

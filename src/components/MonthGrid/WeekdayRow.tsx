@@ -1,6 +1,6 @@
 import { type ReactElement } from 'react';
 import { Text, View } from 'react-native';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
 import { weekdayHeadings } from '@/text/weekdays';
 import { typography } from '@/tokens';
 import { styles } from './MonthGrid.styles';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, type LayoutRectangle, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOST_WEEKS } from '@/calendar/months';
-import { useTextRoom } from '@/hooks/useTextRoom';
+import { useTextRoom } from '@/components/TextGauge/useTextRoom';
 import { clamp } from '@/maths';
 import { sizes, spacing } from '@/tokens';
 import { CELL_BORDER } from './MonthGrid.styles';
@@ -13,6 +13,8 @@ interface GridSizes {
     discSize: number;
     /** From the foot of a cell up to its disc. */
     discInset: number;
+    /** From the top of the grid down to its first week. */
+    weeksTop: number;
     /** Any less, and the grid has to scroll. */
     minHeight: number;
     /** Both of these go on a view that takes all the height there is. */
@@ -31,7 +33,7 @@ const HEIGHT_AROUND_GRID = sizes.header + 40 + sizes.tabBar;
 export function useGridSizes(): GridSizes {
     const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+    const [measured, setMeasured] = useState<LayoutRectangle | null>(null);
     const [room, gauge] = useTextRoom();
 
     // On a narrow phone the grid takes some of the margin, to keep each cell a thumb wide.
@@ -43,7 +45,7 @@ export function useGridSizes(): GridSizes {
     );
 
     const height =
-        measuredHeight ?? window.height - insets.top - insets.bottom - HEIGHT_AROUND_GRID;
+        measured?.height ?? window.height - insets.top - insets.bottom - HEIGHT_AROUND_GRID;
     const cellHeight = Math.max(
         leastCellHeight,
         Math.floor(Math.min(height / MOST_WEEKS, 2.2 * cellWidth)),
@@ -57,10 +59,10 @@ export function useGridSizes(): GridSizes {
         cellHeight,
         discSize,
         discInset: Math.max(SMALLEST_INSET, Math.round((cellHeight - numberHeight - discSize) / 3)),
+        weeksTop: measured?.y ?? 0,
         minHeight: MOST_WEEKS * leastCellHeight,
         // A hidden tab has no size.
-        onLayout: ({ nativeEvent: { layout } }) =>
-            layout.height > 0 && setMeasuredHeight(layout.height),
+        onLayout: ({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout),
         gauge,
     };
 }

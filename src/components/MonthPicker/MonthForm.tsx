@@ -1,10 +1,10 @@
-import { type FocusEvent, type ReactElement, useRef, useState } from 'react';
-import { Platform, Text, TextInput, View } from 'react-native';
-import { FIRST_YEAR, LAST_YEAR, readYear } from '@/calendar/years';
-import RoundButton from '@/components/Button/RoundButton';
+import { type ReactElement, useRef, useState } from 'react';
+import { Text, TextInput, View } from 'react-native';
+import { FIRST_YEAR, isYearInRange, LAST_YEAR, readYear } from '@/calendar/years';
+import StepButton from '@/components/Button/StepButton';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
-import { moveFocusTo } from '@/services/focus';
+import { moveFocusTo, selectText } from '@/services/focus';
 import { colors, typography } from '@/tokens';
 import type { CalendarMonth } from '@/types/calendar';
 import MonthButtons from './MonthButtons';
@@ -21,14 +21,9 @@ const PROBLEM = `Enter a year from ${FIRST_YEAR} to ${LAST_YEAR}`;
 /** For that on one line. */
 const NEEDED_WIDTH = 190;
 
-// The web's selectTextOnFocus waits for a timer, and so can swallow a quick first digit.
-const SELECTS_ON_FOCUS = Platform.select<object>({
-    native: { selectTextOnFocus: true },
-    web: { onFocus: ({ target }: FocusEvent<HTMLInputElement>) => target.select() },
-});
-
 export default function MonthForm({ shown, onChoose }: MonthFormProps): ReactElement {
     const fieldRef = useRef<TextInput>(null);
+    const firstMonthRef = useRef<View>(null);
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     const [text, setText] = useState(String(shown.year));
     const [wasRefused, setRefused] = useState(false);
@@ -42,64 +37,56 @@ export default function MonthForm({ shown, onChoose }: MonthFormProps): ReactEle
         setRefused(false);
     }
 
-    function refuse(): void {
+    // iOS can skip selectTextOnFocus on a tap, and in a browser it can swallow a quick first digit.
+    function selectYear(): void {
+        selectText(fieldRef.current, text.length);
+    }
+
+    /** Goes on with a good year, and leaves a bad one ready to be typed over. */
+    function withYear(goOn: (year: number) => void): void {
+        if (year !== null) {
+            return goOn(year);
+        }
         setRefused(true);
         fieldRef.current?.focus();
+        selectYear();
     }
 
-    function step(by: number): void {
-        if (year === null) {
-            return refuse();
-        }
-        type(String(year + by));
-        // An arrow that becomes disabled would drop the focus.
-        if ([FIRST_YEAR, LAST_YEAR].includes(year + by)) {
-            moveFocusTo(fieldRef);
-        }
+    function goToMonths(): void {
+        fieldRef.current?.blur();
+        moveFocusTo(firstMonthRef);
     }
 
-    function choose(month: number): void {
-        return year === null ? refuse() : onChoose({ year, month });
-    }
+    const arrow = {
+        quiet: true,
+        unit: 'year',
+        canStep: (steps: number) => year === null || isYearInRange(year + steps),
+        onStep: (step: number) => withYear((from) => type(String(from + step))),
+        focusAtLimit: fieldRef,
+    };
 
     return (
         <>
             <View>
                 <View style={styles.yearRow}>
-                    <RoundButton
-                        quiet
-                        repeatable
-                        icon="chevron-back"
-                        label="Previous year"
-                        disabled={year === FIRST_YEAR}
-                        onPress={() => step(-1)}
-                    />
+                    <StepButton {...arrow} step={-1} />
                     <TextInput
                         ref={fieldRef}
                         aria-label="Year"
                         aria-invalid={hasProblem}
                         value={text}
                         onChangeText={type}
-                        onSubmitEditing={() => choose(shown.month)}
+                        onSubmitEditing={() => withYear(goToMonths)}
                         blurOnSubmit={false}
                         inputMode="numeric"
                         autoComplete="off"
                         keyboardAppearance="dark"
-                        {...SELECTS_ON_FOCUS}
-                        // A refused year is ready to be typed over.
-                        selection={wasRefused ? { start: 0, end: text.length } : undefined}
+                        onFocus={selectYear}
                         selectionColor={colors.accentMuted}
                         maxFontSizeMultiplier={2}
                         style={[typography.title, styles.year, hasProblem && styles.badYear]}
                     />
-                    <RoundButton
-                        quiet
-                        repeatable
-                        icon="chevron-forward"
-                        label="Next year"
-                        disabled={year === LAST_YEAR}
-                        onPress={() => step(1)}
-                    />
+                    <StepButton {...arrow} step={1} />
                 </View>
                 <View style={styles.message}>
                     {gauge}
@@ -114,7 +101,11 @@ export default function MonthForm({ shown, onChoose }: MonthFormProps): ReactEle
                     )}
                 </View>
             </View>
-            <MonthButtons current={year === shown.year ? shown.month : null} onChoose={choose} />
+            <MonthButtons
+                current={year === shown.year ? shown.month : null}
+                firstRef={firstMonthRef}
+                onChoose={(month) => withYear((chosen) => onChoose({ year: chosen, month }))}
+            />
         </>
     );
 }

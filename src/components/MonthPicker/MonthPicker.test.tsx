@@ -82,10 +82,24 @@ test.each([
     expect(app.button('Jan, selected')).toBeOnTheScreen();
 });
 
-test("with the keyboard up a month takes the first tap, and the keyboard's own key submits", async () => {
+test('with the keyboard up a month takes the first tap', async () => {
     expect(year().props.inputMode ?? year().props.keyboardType).toMatch(/^num/);
     expect(app.modal().findByType(ScrollView).props.keyboardShouldPersistTaps).toBe('handled');
+});
+
+test("the keyboard's own key checks the year, and leads on to the months", async () => {
+    type('69');
+    fireEvent(year(), 'submitEditing');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1900 to 2100');
     type('1969');
     fireEvent(year(), 'submitEditing');
-    expect(app.monthTitle()).toBe('January 1969');
+    await app.wait(0);
+    expect([app.monthTitle(), app.lastFocused().testID]).toEqual(['January 2027', 'month-1']);
+    await choose(7);
+    expect(app.monthTitle()).toBe('July 1969');
+});
+
+test('digits typed after a tap on the year replace it', () => {
+    app.tapAndType(year(), '1969');
+    expect(year().props.value).toBe('1969');
 });

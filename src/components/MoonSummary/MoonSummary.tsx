@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 import SpokenDisc from '@/components/MoonDisc/SpokenDisc';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
 import { clamp } from '@/maths';
 import { layout, spacing, typography } from '@/tokens';
 import type { Hemisphere, MoonState } from '@/types/moon';

@@ -1,6 +1,6 @@
-import { type ReactElement, type Ref, useState } from 'react';
+import { type ReactElement, type Ref, type RefObject, useState } from 'react';
 import { Text, View } from 'react-native';
-import { saveLatitude, useSettings } from '@/stores/settings';
+import { settleLatitude, useSettings } from '@/stores/settings';
 import { latitudeText } from '@/text/latitude';
 import { layout, typography } from '@/tokens';
 import LatitudeSlider from './LatitudeSlider';
@@ -10,19 +10,21 @@ import PredictionCard from './PredictionCard';
 interface PredictionProps {
     instant: Date;
     sliderRef: Ref<View>;
+    scrollCountRef: RefObject<number>;
 }
 
 /** The slider and the card that follows it. A drag renders these two and nothing else. */
-export default function Prediction({ instant, sliderRef }: PredictionProps): ReactElement {
+export default function Prediction({
+    instant,
+    sliderRef,
+    scrollCountRef,
+}: PredictionProps): ReactElement {
     const saved = useSettings(({ settings }) => settings.latitudeDeg);
     const [draft, setDraft] = useState<number | null>(null);
 
     function commit(latitudeDeg: number): void {
         setDraft(null);
-        // A touch that chose nothing must not count as a choice over a file that is yet to be read.
-        if (latitudeDeg !== saved) {
-            void saveLatitude(latitudeDeg);
-        }
+        void settleLatitude(latitudeDeg);
     }
 
     return (
@@ -34,6 +36,7 @@ export default function Prediction({ instant, sliderRef }: PredictionProps): Rea
                 </View>
                 <LatitudeSlider
                     ref={sliderRef}
+                    scrollCountRef={scrollCountRef}
                     value={saved}
                     draft={draft}
                     onDrag={setDraft}

@@ -13,6 +13,7 @@ interface ConfirmationProps {
     answers: { text: string; onChoose: () => void }[];
     /** Called for every answer, before its `onChoose`. */
     onClose: () => void;
+    onHidden?: () => void;
 }
 
 export default function Confirmation({
@@ -21,9 +22,10 @@ export default function Confirmation({
     consequence,
     answers,
     onClose,
+    onHidden,
 }: ConfirmationProps): ReactElement {
     return (
-        <Dialog visible={visible} title={question} onClose={onClose}>
+        <Dialog visible={visible} title={question} onClose={onClose} onHidden={onHidden}>
             <Text style={typography.body}>{consequence}</Text>
             {/* The safe answer is first, and so has the focus. */}
             <View style={styles.buttons}>

@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
-import { Text } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
+import { Text, type View } from 'react-native';
 import PillButton from '@/components/Button/PillButton';
 import Screen from '@/components/Screen/Screen';
+import { moveFocusTo } from '@/services/focus';
 import { startQuiz } from '@/stores/quiz';
 import { resetBestScore, useSettings } from '@/stores/settings';
 import { bestScoreText } from '@/text/quiz';
@@ -12,6 +13,7 @@ import FocusOnArrival from './FocusOnArrival';
 export default function QuizStart(): ReactElement {
     const best = useSettings(({ settings }) => settings.quizBest);
     const [isConfirming, setConfirming] = useState(false);
+    const startRef = useRef<View>(null);
     return (
         <>
             <Screen title="Quiz">
@@ -21,14 +23,21 @@ export default function QuizStart(): ReactElement {
                     </Text>
                     <Text style={typography.title}>{bestScoreText(best)}</Text>
                 </FocusOnArrival>
-                <PillButton text="Start" onPress={startQuiz} />
-                <PillButton quiet text="Reset best score" onPress={() => setConfirming(true)} />
+                <PillButton ref={startRef} text="Start" onPress={startQuiz} />
+                <PillButton
+                    quiet
+                    text="Reset best score"
+                    disabled={best === null}
+                    onPress={() => setConfirming(true)}
+                />
             </Screen>
             <Confirmation
                 visible={isConfirming}
                 question="Reset your best score?"
                 consequence="This cannot be undone."
                 answers={[{ text: 'Reset', onChoose: resetBestScore }]}
+                // A reset disables the button that the focus would go back to.
+                onHidden={() => best === null && moveFocusTo(startRef)}
                 onClose={() => setConfirming(false)}
             />
         </>

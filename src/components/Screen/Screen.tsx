@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, typography } from '@/tokens';
 import { styles } from './Screen.styles';
@@ -11,7 +11,8 @@ interface ScreenProps {
     actions?: ReactNode;
     /** With no control inside to move to, a keyboard needs to reach the scrolling area itself. */
     hasNoControls?: boolean;
-    scrollRef?: Ref<ScrollView>;
+    /** For the view that scrolls the children. */
+    scrolling?: ScrollViewProps & { ref: Ref<ScrollView> };
     children: ReactNode;
 }
 
@@ -19,7 +20,7 @@ export default function Screen({
     title,
     actions,
     hasNoControls,
-    scrollRef,
+    scrolling,
     children,
 }: ScreenProps): ReactElement {
     const { top, left, right } = useSafeAreaInsets();
@@ -45,7 +46,7 @@ export default function Screen({
                 )}
             </View>
             <ScrollView
-                ref={scrollRef}
+                {...scrolling}
                 tabIndex={hasNoControls ? 0 : undefined}
                 contentContainerStyle={[layout.column, styles.content]}
             >

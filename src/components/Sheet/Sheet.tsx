@@ -14,24 +14,18 @@ interface SheetProps extends Omit<SheetPanelProps, 'height' | 'onSlidOut'> {
     onHidden: () => void;
 }
 
-/** A bottom sheet in a modal, which stays up until the panel has slid out. */
+/** A bottom sheet in a modal, which stays up until the panel has slid out. It opens once, as it mounts. */
 export default function Sheet({
     label,
     preferredHeight,
     onShow,
     onHidden,
-    isOpen,
     onRequestClose,
     ...panel
 }: SheetProps): ReactElement {
     const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const [isVisible, setVisible] = useState(isOpen);
-
-    // `isOpen` always wins, so the late end of a slide cannot hide a sheet that has reopened.
-    if (isOpen && !isVisible) {
-        setVisible(true);
-    }
+    const [isVisible, setVisible] = useState(true);
 
     // The height never depends on the content, and always leaves a strip of backdrop to tap.
     const height = Math.min(
@@ -50,7 +44,7 @@ export default function Sheet({
         >
             <SheetPanel
                 {...panel}
-                isOpen={isOpen}
+
                 onRequestClose={onRequestClose}
                 height={height}
 

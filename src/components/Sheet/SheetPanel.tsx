@@ -57,9 +57,7 @@ export default function SheetPanel({
     const { gestures, pull, sway } = useSheetGestures(isAtTop, { onRequestClose, onSwipe });
 
     useEffect(() => {
-        if (isOpen) {
-            pull.set(0);
-        } else {
+        if (!isOpen) {
             // A spring back from a short drag would lift the sheet as it leaves.
             cancelAnimation(pull);
         }

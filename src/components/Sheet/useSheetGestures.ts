@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import {
     type ComposedGesture,
     Gesture,
@@ -9,7 +8,6 @@ import { type SharedValue, useSharedValue, withTiming } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets';
 import { useTiming } from '@/hooks/useTiming';
 import { cancelPress } from '@/services/presses';
-import { forgetGestures } from './forgetGestures';
 
 export interface SheetGestureHandlers {
     onRequestClose: () => void;
@@ -49,7 +47,6 @@ export function useSheetGestures(
     const timing = useTiming();
     const pull = useSharedValue(0);
     const sway = useSharedValue(0);
-    useEffect(() => forgetGestures, []);
 
     const drag = (testId: string): PanGesture =>
         Gesture.Pan()

@@ -1,24 +1,10 @@
 import type { ReactElement } from 'react';
-import { type LayoutChangeEvent, StyleSheet, Text } from 'react-native';
+import { type LayoutChangeEvent, Text } from 'react-native';
+import { LINE_HEIGHT, styles } from './TextGauge.styles';
 
 interface TextGaugeProps {
     onRoom: (room: number) => void;
 }
-
-// Near the size of the text that it stands for, since Android enlarges small type the most.
-const LINE_HEIGHT = 16;
-
-const styles = StyleSheet.create({
-    gauge: {
-        position: 'absolute',
-        left: 0,
-        right: 0,
-        fontSize: 13,
-        lineHeight: LINE_HEIGHT,
-        opacity: 0,
-        pointerEvents: 'none',
-    },
-});
 
 /**
  * An unseen gauge that reports the room in its parent: the width, divided by the text's scale. It is

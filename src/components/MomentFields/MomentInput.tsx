@@ -4,6 +4,13 @@ import { colors, radii, sizes, spacing } from '@/tokens';
 import type { MomentPickerProps } from './MomentPicker.types';
 import { pickerLimits } from './pickerOptions';
 
+interface MomentInputProps extends MomentPickerProps {
+    /** A key has changed the field, and more may follow. */
+    onType: (text: string) => void;
+    /** Enter was pressed, or the field was left. */
+    onFinish: () => void;
+}
+
 const FIELD: CSSProperties = {
     boxSizing: 'border-box',
     width: '100%',
@@ -17,7 +24,8 @@ const FIELD: CSSProperties = {
     font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };
 
-export default function MomentPicker(props: MomentPickerProps): ReactElement {
+/** A browser's own date or time field. */
+export default function MomentInput(props: MomentInputProps): ReactElement {
     const { part, label, fields, reading, onChoose, onType, onFinish } = props;
     const { minimumDate, maximumDate } = pickerLimits(part, reading);
     // A browser reports a whole date after every digit, most of them dates that nobody chose. Any

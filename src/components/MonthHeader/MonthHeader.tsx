@@ -2,15 +2,18 @@ import type { ReactElement, RefObject } from 'react';
 import { View } from 'react-native';
 import { canStepMonth } from '@/calendar/months';
 import PillButton from '@/components/Button/PillButton';
-import RoundButton from '@/components/Button/RoundButton';
-import { useIsCrowded } from '@/hooks/useIsCrowded';
-import { moveFocusTo } from '@/services/focus';
+import StepButton from '@/components/Button/StepButton';
+import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { spokenMonthText } from '@/text/monthTitles';
 import type { CalendarMonth } from '@/types/calendar';
-import { styles } from './MonthPicker.styles';
+import { styles } from './MonthHeader.styles';
 import MonthTitle from './MonthTitle';
 
 interface MonthHeaderProps extends CalendarMonth {
     titleRef: RefObject<View | null>;
+    /** A modal is up, which speaks for any change of month that it makes. */
+    isCovered: boolean;
     onPick: () => void;
     onToday: () => void;
     onStep: (step: number) => void;
@@ -24,21 +27,16 @@ export default function MonthHeader({
     year,
     month,
     titleRef,
+    isCovered,
     onPick,
     onToday,
     onStep,
 }: MonthHeaderProps): ReactElement {
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
-    const hasPrevious = canStepMonth({ year, month }, -1);
-    const hasNext = canStepMonth({ year, month }, 1);
-
-    function step(by: number): void {
-        onStep(by);
-        // An arrow that becomes disabled would drop the focus.
-        if (!canStepMonth({ year, month }, 2 * by)) {
-            moveFocusTo(titleRef);
-        }
-    }
+    const canStep = (steps: number): boolean => canStepMonth({ year, month }, steps);
+    const arrow = { unit: 'month', canStep, onStep, focusAtLimit: titleRef };
+    // At a limit the title takes the focus, and so is spoken already.
+    useAnnouncement(spokenMonthText({ year, month }), isCovered || !canStep(-1) || !canStep(1));
 
     return (
         <View testID="month-header" style={[styles.header, !isCrowded && styles.row]}>
@@ -54,20 +52,8 @@ export default function MonthHeader({
                     onPress={onToday}
                     style={styles.today}
                 />
-                <RoundButton
-                    repeatable
-                    icon="chevron-back"
-                    label="Previous month"
-                    disabled={!hasPrevious}
-                    onPress={() => step(-1)}
-                />
-                <RoundButton
-                    repeatable
-                    icon="chevron-forward"
-                    label="Next month"
-                    disabled={!hasNext}
-                    onPress={() => step(1)}
-                />
+                <StepButton {...arrow} step={-1} />
+                <StepButton {...arrow} step={1} />
             </View>
         </View>
     );

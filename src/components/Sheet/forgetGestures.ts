@@ -1,2 +1,0 @@
-/** A phone frees a gesture whole when its view goes. */
-export function forgetGestures(): void {}

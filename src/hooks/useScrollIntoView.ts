@@ -1,0 +1,24 @@
+import { type RefObject, useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+
+interface ScrollIntoView {
+    /** For the ScrollView. */
+    scrolling: { ref: RefObject<ScrollView | null>; onLayout: (event: LayoutChangeEvent) => void };
+    /** Scrolls no further from the top than is needed to show the content down to `depth`. */
+    showDownTo: (depth: number) => void;
+}
+
+export function useScrollIntoView(): ScrollIntoView {
+    const ref = useRef<ScrollView>(null);
+    const [height, setHeight] = useState(Infinity);
+    return {
+        // A hidden tab has no size.
+        scrolling: {
+            ref,
+            onLayout: ({ nativeEvent: { layout } }) =>
+                layout.height > 0 && setHeight(layout.height),
+        },
+        showDownTo: (depth) =>
+            ref.current?.scrollTo({ y: Math.max(0, depth - height), animated: false }),
+    };
+}
