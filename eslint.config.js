@@ -62,7 +62,18 @@ module.exports = defineConfig([
                 },
             ],
             'no-restricted-syntax': ['error', ...LOCAL_TIME],
-'no-restricted-imports': ['error', { patterns: [{ regex: '/(src|lib|build|dist|Libraries)(/|$)', message: "Use the library's public entry." }] }], },
+            'no-restricted-imports': [
+                'error',
+                {
+                    patterns: [
+                        {
+                            regex: '/(src|lib|build|dist|Libraries)(/|$)',
+                            message: "Use the library's public entry.",
+                        },
+                    ],
+                },
+            ],
+        },
     },
     {
         files: [`src/{${PURE_LAYERS}}`, `src/{${PURE_LAYERS}}/**`],

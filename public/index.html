@@ -21,7 +21,6 @@
             #root {
                 display: flex;
             }
-            
         </style>
     </head>
     <body>

@@ -13,7 +13,6 @@ import { useOneModal } from '@/hooks/useOneModal';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
-
 import type { ScreenProps } from './routes';
 
 export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {

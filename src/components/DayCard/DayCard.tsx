@@ -3,7 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { dayMoonOf } from '@/almanac/dayMoon';
 import { shoreTidesOn } from '@/almanac/dayTides';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
-
 import MoonSummary from '@/components/MoonSummary/MoonSummary';
 import Sheet from '@/components/Sheet/Sheet';
 import TideSummary from '@/components/TideSummary/TideSummary';

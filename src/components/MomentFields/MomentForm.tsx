@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { FutureMoment } from '@/hooks/useFutureMoment';
 import { MOMENT_PROBLEM_TEXT, skippedTimeText } from '@/text/momentProblems';

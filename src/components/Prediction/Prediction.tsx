@@ -4,7 +4,6 @@ import { settleLatitude, useSettings } from '@/stores/settings';
 import { latitudeText } from '@/text/latitude';
 import { layout, typography } from '@/tokens';
 import LatitudeSlider from './LatitudeSlider';
-
 import PredictionCard from './PredictionCard';
 
 interface PredictionProps {

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import ChangeAnnouncer from '@/components/ChangeAnnouncer/ChangeAnnouncer';
-
 import { useQuiz } from '@/stores/quiz';
 import { spokenOutcome } from '@/text/quiz';
 import QuizPlay from './QuizPlay';

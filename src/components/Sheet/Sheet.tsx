@@ -3,7 +3,6 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ModalLayer from '@/components/ModalLayer/ModalLayer';
 import { sizes } from '@/tokens';
-
 import SheetPanel, { type SheetPanelProps } from './SheetPanel';
 
 interface SheetProps extends Omit<SheetPanelProps, 'height' | 'onSlidOut'> {

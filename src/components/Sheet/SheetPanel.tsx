@@ -11,7 +11,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/ModalLayer/Backdrop';
 import { useTiming } from '@/hooks/useTiming';
-
 import { layout, sizes, spacing } from '@/tokens';
 import { styles } from './Sheet.styles';
 import { type SheetGestureHandlers, useSheetGestures } from './useSheetGestures';

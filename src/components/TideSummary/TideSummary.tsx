@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
-
 import { layout, typography } from '@/tokens';
 import type { MoonState } from '@/types/moon';
 import CoefficientBar from './CoefficientBar';
