@@ -169,3 +169,29 @@ for (const place of ['just under the header', 'on the same spot']) {
         await app.expectCardOn('2027-01-24');
     });
 }
+
+test('after a flick that closes the card, the next tap counts', async ({ app, page }) => {
+    await app.launchAtCard('2027-01-13');
+    const { x, y } = await centreOf(app.cell('2027-01-03'));
+    await app.drag({ x: 150, y: 85 }, { x: 0, y: 250 }, { ms: 100, steps: 8 });
+    await page.waitForTimeout(250);
+    await page.touchscreen.tap(x, y);
+    await app.expectCardOn('2027-01-03');
+});
+
+for (const [way, strays] of [
+    ['a second tap that strays', [-40]],
+    ['a third tap', [0, 0]],
+] as const) {
+    test(`${way} on Change keeps the latitude`, async ({ app, page }) => {
+        await page.setViewportSize({ width: 375, height: 667 });
+        await app.launchAtCard('2027-01-15', { latitudeDeg: -34 });
+        await app.id('day-card-scroll').evaluate((area) => (area.scrollTop = 50));
+        const { x, y } = await centreOf(app.text('Change'));
+        for (const stray of [0, ...strays]) {
+            await page.touchscreen.tap(x + stray, y);
+            await page.waitForTimeout(190);
+        }
+        await expectPredictAt34South(app);
+    });
+}

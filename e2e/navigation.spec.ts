@@ -316,3 +316,18 @@ for (const key of ['Space', 'Enter']) {
         await expect(app.heading).toHaveText('February 2027');
     });
 }
+
+test('a held Enter does not press what it hands the focus to', async ({ app, page }) => {
+    await launchAtCalendar(app, '2100-09-10T12:00Z');
+    await app.button('Next month').focus();
+    for (let repeat = 0; repeat < 6; repeat++) await page.keyboard.down('Enter');
+    await page.keyboard.up('Enter');
+    await expect(title(app)).toHaveText('December 2100');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await title(app).press('Enter');
+    await app.field('Year').fill('1950');
+    for (let repeat = 0; repeat < 3; repeat++) await page.keyboard.down('Enter');
+    await page.keyboard.up('Enter');
+    await expect(app.id('month-1')).toBeFocused();
+});

@@ -3,11 +3,11 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View } from 'react-native';
+import { AppState, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import Snackbar from '@/components/Snackbar/Snackbar';
-import { loadSettings, useSettings } from '@/stores/settings';
+import { loadSettings, saveUnsaved, useSettings } from '@/stores/settings';
 import { colors, layout } from '@/tokens';
 import CrashScreen from './CrashScreen';
 import Tabs from './Tabs';
@@ -16,6 +16,14 @@ export default function App(): ReactElement {
     const isLoaded = useSettings((state) => state.isLoaded);
 
     useEffect(() => void loadSettings(), []);
+    useEffect(() => {
+        // The app may not come back from the background, so a failed save gets another try.
+        const subscription = AppState.addEventListener(
+            'change',
+            (state) => state === 'background' && saveUnsaved(),
+        );
+        return () => subscription.remove();
+    }, []);
     useEffect(() => {
         if (isLoaded) {
             SplashScreen.hide();

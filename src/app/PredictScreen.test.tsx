@@ -184,6 +184,13 @@ test('a latitude that failed to save is saved when it is set again', async () =>
     expect(disk.record.latitudeDeg).toBe(-34);
 });
 
+test('the latitude on show can be chosen again over one that was stored elsewhere', async () => {
+    await launchAtPredict('UTC', { latitudeDeg: -34 });
+    disk.put(JSON.stringify({ ...disk.record, latitudeDeg: 50 }));
+    await app.slideTo(-34);
+    expect(disk.record.latitudeDeg).toBe(-34);
+});
+
 test('left open overnight, the date picker shows the date that is held, and today can be picked', async () => {
     await launchAtPredict('Europe/Paris', { now: '2027-01-06T21:30+01:00' });
     await app.pickTime('23:00');

@@ -177,3 +177,26 @@ test.each([
     if (isEnabled) await app.press('Reset');
     expect(app.button('Reset best score')).toBeDisabled();
 });
+
+test('a best that failed to save is saved at the end of the next quiz', async () => {
+    await startQuiz();
+    disk.failWrites = true;
+    await app.playRounds([true, ...Array(9).fill(false)]);
+    disk.failWrites = false;
+    await app.press('Play again');
+    await app.playRounds([true, ...Array(9).fill(false)]);
+    expect(disk.record.quizBest).toBe(1);
+});
+
+test('a reset that failed to save is saved when the app is left', async () => {
+    await app.launch({ quizBest: 4 });
+    await app.goTo('Quiz');
+    disk.failWrites = true;
+    await app.press('Reset best score');
+    await app.press('Reset');
+    expect([shows("Couldn't save setting"), disk.record.quizBest]).toEqual([true, 4]);
+    disk.failWrites = false;
+    await app.setAppState('background');
+    await app.wait(0);
+    expect(disk.record.quizBest).toBeNull();
+});

@@ -1,5 +1,17 @@
 let press: { target: Node; isCancelled: boolean } | null = null;
 
+let keyTarget: EventTarget | null = null;
+
+/** A held Enter would go on to press whatever its first press gave the focus to. */
+function dropIfCarriedOver(key: KeyboardEvent): void {
+    if (!key.repeat) {
+        keyTarget = key.target;
+    } else if (key.key === 'Enter' && key.target !== keyTarget) {
+        key.preventDefault();
+        key.stopPropagation();
+    }
+}
+
 function dropIfStray(event: MouseEvent): void {
     // A click by keyboard or screen reader has a count of 0, and no press of its own.
     if (event.detail > 0 && press && (press.isCancelled || !press.target.isConnected)) {
@@ -19,6 +31,13 @@ export function ignoreStrayClicks(): void {
         ({ target }) => (press = { target: target as Node, isCancelled: false }),
         true,
     );
+    window.addEventListener('keydown', dropIfCarriedOver, true);
+    // Left to itself, Chromium ends a quick drag with an unseen fling, and spends the next tap on stopping it.
+    window.addEventListener(
+        'touchmove',
+        (move) => press?.isCancelled && move.cancelable && move.preventDefault(),
+        { passive: false },
+    );
     window.addEventListener('mousedown', dropIfStray, true);
     window.addEventListener(
         'click',
@@ -30,7 +49,7 @@ export function ignoreStrayClicks(): void {
     );
 }
 
-/** A mouse drag that began on a button would end by clicking it. */
+/** A gesture has taken the press. A mouse drag that began on a button would end by clicking it. */
 export function cancelPress(): void {
     press &&= { ...press, isCancelled: true };
 }

@@ -3,7 +3,7 @@ import { afterReveal, IDLE_SESSION, isNewBest, newSession, withAnswer } from '@/
 import { haptics } from '@/services/haptics';
 import type { PhaseName } from '@/types/moon';
 import type { QuizSession } from '@/types/quiz';
-import { loadSettings, saveScoreIfBest, useSettings } from './settings';
+import { loadSettings, saveScoreIfBest, saveUnsaved, useSettings } from './settings';
 
 interface QuizState {
     session: QuizSession;
@@ -42,7 +42,8 @@ export function endReveal(): void {
     useQuiz.setState({ session: next, beatBest: false });
     if (next.state === 'finished') {
         claimIfBest(next.score);
-        // The best in memory may be one that another browser tab has since reset.
+        // The best in memory may have failed to save, or been reset since in another browser tab.
+        void saveUnsaved();
         void loadSettings().then(() => claimIfBest(next.score));
     }
 }

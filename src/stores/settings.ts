@@ -88,14 +88,17 @@ export function saveLatitude(latitudeDeg: number): Promise<void> {
     return applyChange((settings) => ({ ...settings, latitudeDeg }));
 }
 
-/**
- * The slider was let go. On the value that it had, that is no choice to put over a file that is yet
- * to be read, but it does try again a save that failed.
- */
+/** Tries again any change whose save failed. */
+export function saveUnsaved(): Promise<void> {
+    return enqueue(saveChanges);
+}
+
+/** The slider was let go. A touch that moved nothing is no choice to put over a file yet to be read. */
 export function settleLatitude(latitudeDeg: number): Promise<void> {
-    return latitudeDeg === useSettings.getState().settings.latitudeDeg
-        ? enqueue(saveChanges)
-        : saveLatitude(latitudeDeg);
+    const { hasReadFile, settings } = useSettings.getState();
+    return hasReadFile || latitudeDeg !== settings.latitudeDeg
+        ? saveLatitude(latitudeDeg)
+        : saveUnsaved();
 }
 
 export function saveScoreIfBest(score: number): Promise<void> {

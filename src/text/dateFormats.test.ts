@@ -22,8 +22,8 @@ describe.each([false, true])('with Hermes’s Intl: %p', (isHermes) => {
         ['en-US', '2027-01-22', 'January 22, 2027'],
         ['ja-JP', '2027-01-22', '2027年1月22日'],
     ])('in %s, %s has the order and the case of %s', (locale, date, expected) => {
-        const { DAY_TITLES, spokenDayText } = textsIn(locale, isHermes);
-        expect(DAY_TITLES[0](epochDay(date))).toContain(expected);
+        const { dayTitleFormFor, spokenDayText } = textsIn(locale, isHermes);
+        expect(dayTitleFormFor(0, Infinity, 15)(epochDay(date))).toContain(expected);
         expect(spokenDayText(epochDay(date))).toContain(expected);
     });
 

@@ -1,7 +1,8 @@
 import { dateOfDay } from '@/calendar/days';
 import { localDayOf, localFieldsOf, nearestMinuteOf, UTC } from '@/calendar/localTime';
 import type { EpochDay, LocalClock } from '@/types/calendar';
-import { dateFormat } from './dateFormats';
+import { type DateFormat, dateFormat } from './dateFormats';
+import { firstFormThatFits } from './fitting';
 
 const WEEKDAY = dateFormat({ weekday: 'short' });
 const DAY = { day: 'numeric', month: 'short' } as const;
@@ -18,7 +19,7 @@ export const spokenDayText = dateFormat({
 });
 
 /** From "Fri 22 January 2027" down to "22/01". */
-export const DAY_TITLES = [
+const DAY_TITLES = [
     dateFormat({ ...DAY, weekday: 'short', month: 'long', year: 'numeric' }),
     FAR_DAY,
     dateFormat({ ...DAY, year: 'numeric' }),
@@ -26,21 +27,34 @@ export const DAY_TITLES = [
     dateFormat({ ...DAY, month: 'numeric' }),
 ];
 
-/** Right-to-left text is drawn out of order in English unless it is set apart. It wraps only at a comma. */
-function amidEnglish(texts: string[]): string {
-    return /[\u0590-\u08FF]/.test(texts[0])
-        ? `\u200E\u2067${texts.map((text) => text.replace(/([^,\u060C]) /g, '$1\u00A0')).join(' – ')}\u2069`
-        : texts.join(' – ');
+/** The fullest form that fits each weekday of a month, so that a title keeps its form from day to day. */
+export function dayTitleFormFor(
+    firstOfMonth: EpochDay,
+    room: number,
+    fontSize: number,
+): DateFormat {
+    const fourthWeek = Array.from({ length: 7 }, (_, later) => firstOfMonth + 21 + later);
+    return firstFormThatFits(DAY_TITLES, fourthWeek, room, fontSize);
+}
+
+/**
+ * Right-to-left text is drawn out of order in English unless it is set apart. It is hard to follow
+ * across lines, so it wraps only at a comma, a dash or the year.
+ */
+function amidEnglish(text: string): string {
+    return /[\u0590-\u08FF]/.test(text)
+        ? `\u200E\u2067${text.replace(/([^,\u060C–]) (?!\d{4})/g, '$1\u00A0')}\u2069`
+        : text;
 }
 
 /** "Fri", ready to stand in an English sentence. */
 export function weekdayText(day: EpochDay): string {
-    return amidEnglish([WEEKDAY(day)]);
+    return amidEnglish(WEEKDAY(day));
 }
 
 /** "Fri 22 Jan" and "22 Jan", ready to stand in an English sentence. */
 export function yearlessDayTexts(day: EpochDay): string[] {
-    return [NEAR_DAY, BARE_DAY].map((format) => amidEnglish([format(day)]));
+    return [NEAR_DAY, BARE_DAY].map((format) => amidEnglish(format(day)));
 }
 
 /**
@@ -49,11 +63,10 @@ export function yearlessDayTexts(day: EpochDay): string[] {
  */
 export function nearbyDaysText(days: EpochDay[], knownYear: number): string {
     const years = days.map((day) => dateOfDay(day).year);
-    return amidEnglish(
-        days.map((day, place) =>
-            [knownYear, years[place + 1]].includes(years[place]) ? NEAR_DAY(day) : FAR_DAY(day),
-        ),
+    const texts = days.map((day, place) =>
+        [knownYear, years[place + 1]].includes(years[place]) ? NEAR_DAY(day) : FAR_DAY(day),
     );
+    return amidEnglish(texts.join(' – '));
 }
 
 /** HH:mm as "19:17" or "7:17 PM", which never breaks across lines. */

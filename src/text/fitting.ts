@@ -17,6 +17,19 @@ export function widthOf(text: string, fontSize: number): number {
     return shares * fontSize;
 }
 
+/** The first of several forms in which every sample is likely to fit on one line, or else the last. */
+export function firstFormThatFits<Value>(
+    forms: ((value: Value) => string)[],
+    samples: Value[],
+    room: number,
+    fontSize: number,
+): (value: Value) => string {
+    return (
+        forms.find((form) => samples.every((sample) => widthOf(form(sample), fontSize) <= room)) ??
+        forms[forms.length - 1]
+    );
+}
+
 /** The first of several wordings that is likely to fit on one line, or else the last. */
 export function firstThatFits(wordings: string[], room: number, fontSize: number): string {
     return (

@@ -2,7 +2,7 @@ import { dayOfDate } from '@/calendar/days';
 import { MONTHS } from '@/calendar/months';
 import type { CalendarMonth } from '@/types/calendar';
 import { dateFormat } from './dateFormats';
-import { widthOf } from './fitting';
+import { firstFormThatFits } from './fitting';
 
 type MonthText = (month: CalendarMonth) => string;
 
@@ -24,9 +24,12 @@ export const spokenMonthText: MonthText = TITLE_FORMS[0];
 
 /** The fullest form in which every month fits, so that a title keeps its form all year. */
 export function monthTitleFormFor(room: number, fontSize: number): MonthText {
-    const fitsAllYear = (form: MonthText): boolean =>
-        MONTHS.every((month) => widthOf(form({ year: A_YEAR, month }), fontSize) <= room);
-    return TITLE_FORMS.find(fitsAllYear) ?? TITLE_FORMS[TITLE_FORMS.length - 1];
+    return firstFormThatFits(
+        TITLE_FORMS,
+        MONTHS.map((month) => ({ year: A_YEAR, month })),
+        room,
+        fontSize,
+    );
 }
 
 /** 1 is January. */

@@ -36,7 +36,7 @@ export const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
     // Two lines still fit the height of one, so a date that wraps moves nothing.
     tappableRow: { paddingVertical: 3 },
-    atEnd: { marginLeft: 'auto' },
+    atEnd: { textAlign: 'right' },
     divided: { borderTopWidth: 1, borderTopColor: colors.divider },
     highest: { paddingVertical: 1 },
 

@@ -44,7 +44,7 @@ describe('the moon', () => {
                 .map(Number),
         ).toEqual(percents);
         await app.press(/How this is worked out/);
-        const [, explained] = /The real moon is (\d+)% lit/.exec(app.textOf(card()))!;
+        const [, explained] = /In the sky at the time above: (\d+)% lit/.exec(app.textOf(card()))!;
         expect(Math.abs(Number(explained) - day.skyPercent)).toBeLessThanOrEqual(0.6);
     });
 

@@ -37,7 +37,7 @@ interface DayCardProps {
 }
 
 /** Shows the whole card with its lists folded. */
-const CARD_HEIGHT = 960;
+const CARD_HEIGHT = 970;
 
 export default function DayCard({
     day,

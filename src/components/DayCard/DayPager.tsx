@@ -1,10 +1,10 @@
 import type { ReactElement, RefObject } from 'react';
 import { Text, View } from 'react-native';
-import { isDayInRange } from '@/calendar/days';
+import { dateOfDay, isDayInRange } from '@/calendar/days';
 import RoundButton from '@/components/Button/RoundButton';
 import StepButton from '@/components/Button/StepButton';
 import { useTextRoom } from '@/components/TextGauge/useTextRoom';
-import { DAY_TITLES, spokenDayText } from '@/text/dates';
+import { dayTitleFormFor, spokenDayText } from '@/text/dates';
 import { figuresTimeWordings } from '@/text/dayCard';
 import { firstThatFits } from '@/text/fitting';
 import { typography } from '@/tokens';
@@ -31,6 +31,8 @@ export default function DayPager({
 }: DayPagerProps): ReactElement {
     const [room, gauge] = useTextRoom();
     const isCrowded = room < NEEDED_WIDTH;
+    const firstOfMonth = day + 1 - dateOfDay(day).day;
+    const titleOf = dayTitleFormFor(firstOfMonth, room, typography.strong.fontSize);
     const wordings = figuresTimeWordings(day, clock);
     const arrow = {
         quiet: true,
@@ -72,11 +74,7 @@ export default function DayPager({
                             maxFontSizeMultiplier={2}
                             style={[typography.strong, styles.pagerDate]}
                         >
-                            {firstThatFits(
-                                DAY_TITLES.map((title) => title(day)),
-                                room,
-                                typography.strong.fontSize,
-                            )}
+                            {titleOf(day)}
                         </Text>
                         {!isCrowded && time}
                     </View>

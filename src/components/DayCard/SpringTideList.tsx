@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { Text, View } from 'react-native';
 import { seasonFrom, springDaysFrom } from '@/almanac/dayTides';
-import { dateOfDay } from '@/calendar/days';
+import { dateOfDay, dayOfDate } from '@/calendar/days';
 import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
-import { layout, typography } from '@/tokens';
+import { nearbyDaysText } from '@/text/dates';
+import { widthOf } from '@/text/fitting';
+import { typography } from '@/tokens';
 import type { EpochDay, Zone } from '@/types/calendar';
 import { styles } from './DayCard.styles';
 import FoldButton from './FoldButton';
@@ -18,31 +20,44 @@ interface SpringTideListProps {
 
 const FOLDED_COUNT = 2;
 
-/** For the three days and their coefficient on one line. */
-const NEEDED_WIDTH = 240;
+/** Wednesday to Friday, in a month whose name is long in most languages. */
+const LONG_RANGE = [dayOfDate(2027, 9, 22), dayOfDate(2027, 9, 24)];
+
+/** For the two headings on one line. */
+const HEADINGS_WIDTH = 250;
+
+/** What a row's coefficient and chevron take. */
+const FIGURE_WIDTH = 65;
 
 export default function SpringTideList({ day, zone, onChoose }: SpringTideListProps): ReactElement {
     const [isOpen, setOpen] = useState(false);
-    const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
+
     const season = isOpen ? seasonFrom(day, zone) : null;
     const springs = season?.springs ?? springDaysFrom(day, zone, FOLDED_COUNT);
+    const { year } = dateOfDay(day);
+    // One range of this language's days stands for all, so that every row is laid out alike.
+    const rangeWidth = widthOf(
+        nearbyDaysText(LONG_RANGE, dateOfDay(LONG_RANGE[0]).year),
+        typography.strong.fontSize,
+    );
+    const [isCrowded, gauge] = useIsCrowded(Math.max(HEADINGS_WIDTH, rangeWidth + FIGURE_WIDTH));
     return (
         <View style={styles.springs}>
             {gauge}
-            <View style={layout.spread}>
-                <View style={[styles.row, layout.shrink]}>
-                    <View style={[strip.mark, strip.key]} />
-                    <Text role="heading" aria-level={3} style={[typography.note, layout.shrink]}>
-                        Biggest tides likely
-                    </Text>
-                </View>
-                <Text style={[typography.note, styles.atEnd]}>Peak coefficient</Text>
+            <View style={styles.row}>
+                <View style={[strip.mark, strip.key]} />
+                <Text role="heading" aria-level={3} style={[typography.note, styles.fill]}>
+                    Biggest tides likely
+                </Text>
+                <Text style={[typography.note, styles.atEnd]}>
+                    {isCrowded ? 'Peak\ncoefficient' : 'Peak coefficient'}
+                </Text>
             </View>
             {springs.map((spring, place) => (
                 <SpringTideRow
                     key={spring.peakDay}
                     {...spring}
-                    knownYear={dateOfDay(day).year}
+                    knownYear={year}
                     isFirst={place === 0}
                     isStacked={isCrowded}
                     isHighest={spring.coefficient === season?.highest}

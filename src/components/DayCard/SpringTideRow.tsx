@@ -38,7 +38,7 @@ export default function SpringTideRow({
         >
             <View style={[layout.spread, styles.fill]}>
                 <Text style={[typography.strong, layout.shrink]}>
-                    {isStacked ? days.replace('– ', '–\n') : days}
+                    {isStacked ? days.replace(/\s– /, '\u00A0–\n') : days}
                 </Text>
                 {isHighest && (
                     <Text style={[typography.note, layout.chip, styles.highest]}>Highest</Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useTapGuard } from '@/stores/tapGuard';
+import { guardTap, useTapGuard } from '@/stores/tapGuard';
 import { styles } from './DoubleTapGuard.styles';
 
 /**
@@ -14,6 +14,8 @@ export default function DoubleTapGuard(): ReactElement | null {
             <View
                 testID="double-tap-guard"
                 collapsable={false}
+                // A third tap is no more meant than the second.
+                onTouchEnd={() => guardTap(spot)}
                 style={[styles.guard, { left: spot.pageX, top: spot.pageY }]}
             />
         )

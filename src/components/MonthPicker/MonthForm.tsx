@@ -79,6 +79,8 @@ export default function MonthForm({ shown, onChoose }: MonthFormProps): ReactEle
                         onSubmitEditing={() => withYear(goToMonths)}
                         blurOnSubmit={false}
                         inputMode="numeric"
+                        // iOS's number pad has no such key unless it is asked for.
+                        enterKeyHint="done"
                         autoComplete="off"
                         keyboardAppearance="dark"
                         onFocus={selectYear}

@@ -88,6 +88,7 @@ test('with the keyboard up a month takes the first tap', async () => {
 });
 
 test("the keyboard's own key checks the year, and leads on to the months", async () => {
+    expect(year().props.enterKeyHint).toBe('done');
     type('69');
     fireEvent(year(), 'submitEditing');
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1900 to 2100');

@@ -53,9 +53,9 @@ export function useSheetGestures(
             .withTestId(testId)
             .activeOffsetY(SLOP)
             .failOffsetY(-SLOP)
+            .onStart(() => scheduleOnRN(cancelPress))
             .onUpdate(({ translationY }) => pull.set(Math.max(0, translationY)))
             .onEnd(({ translationY, velocityY }, completed) => {
-                scheduleOnRN(cancelPress);
                 if (completed && isDecisive(translationY, velocityY, CLOSE_DISTANCE)) {
                     scheduleOnRN(onRequestClose);
                 } else {
@@ -68,9 +68,9 @@ export function useSheetGestures(
             .withTestId(testId)
             .activeOffsetX([-SLOP, SLOP])
             .failOffsetY([-SLOP, SLOP])
+            .onStart(() => scheduleOnRN(cancelPress))
             .onUpdate(({ translationX }) => sway.set(translationX * SWAY_PER_POINT))
             .onEnd(({ translationX, velocityX }, completed) => {
-                scheduleOnRN(cancelPress);
                 const side = Math.sign(translationX);
                 if (
                     completed &&
