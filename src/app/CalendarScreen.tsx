@@ -1,18 +1,20 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { localDayOf } from '@/calendar/localTime';
-import { selectedDayOf } from '@/calendar/months';
+import { canStepMonth, selectedDayOf } from '@/calendar/months';
 import DayCard from '@/components/DayCard/DayCard';
 import MonthGrid from '@/components/MonthGrid/MonthGrid';
 import MonthHeader from '@/components/MonthHeader/MonthHeader';
 import MonthPicker from '@/components/MonthPicker/MonthPicker';
 import Screen from '@/components/Screen/Screen';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCalendarView } from '@/hooks/useCalendarView';
 import { useClock } from '@/hooks/useClock';
 import { useOneModal } from '@/hooks/useOneModal';
 import { useScrollIntoView } from '@/hooks/useScrollIntoView';
 import { moveFocusTo } from '@/services/focus';
 import { useHemisphere } from '@/stores/settings';
+import { spokenMonthText } from '@/text/monthTitles';
 import type { ScreenProps } from './routes';
 
 export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>): ReactElement {
@@ -38,6 +40,9 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
     const cellsRef = useRef<(View | null)[]>([]);
     const titleRef = useRef<View>(null);
     const isBoundForLatitude = useRef(false);
+    // A modal speaks for any change that it makes, and at a limit the title takes the focus.
+    const isAtLimit = !canStepMonth(view, -1) || !canStepMonth(view, 1);
+    useAnnouncement(spokenMonthText(view), modalUp !== null || isAtLimit);
 
     useEffect(
         () => navigation.addListener('tabPress', () => navigation.isFocused() && showToday()),
@@ -84,7 +89,7 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
                         year={view.year}
                         month={view.month}
                         titleRef={titleRef}
-                        isCovered={modalUp !== null}
+
                         onPick={() => showModal('picker')}
                         onToday={showToday}
                         onStep={changeMonth}

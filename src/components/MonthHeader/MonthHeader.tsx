@@ -4,16 +4,14 @@ import { canStepMonth } from '@/calendar/months';
 import PillButton from '@/components/Button/PillButton';
 import StepButton from '@/components/Button/StepButton';
 import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { spokenMonthText } from '@/text/monthTitles';
+
 import type { CalendarMonth } from '@/types/calendar';
 import { styles } from './MonthHeader.styles';
 import MonthTitle from './MonthTitle';
 
 interface MonthHeaderProps extends CalendarMonth {
     titleRef: RefObject<View | null>;
-    /** A modal is up, which speaks for any change of month that it makes. */
-    isCovered: boolean;
+
     onPick: () => void;
     onToday: () => void;
     onStep: (step: number) => void;
@@ -27,7 +25,6 @@ export default function MonthHeader({
     year,
     month,
     titleRef,
-    isCovered,
     onPick,
     onToday,
     onStep,
@@ -35,8 +32,6 @@ export default function MonthHeader({
     const [isCrowded, gauge] = useIsCrowded(NEEDED_WIDTH);
     const canStep = (steps: number): boolean => canStepMonth({ year, month }, steps);
     const arrow = { unit: 'month', canStep, onStep, focusAtLimit: titleRef };
-    // At a limit the title takes the focus, and so is spoken already.
-    useAnnouncement(spokenMonthText({ year, month }), isCovered || !canStep(-1) || !canStep(1));
 
     return (
         <View testID="month-header" style={[styles.header, !isCrowded && styles.row]}>
