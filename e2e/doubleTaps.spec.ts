@@ -195,3 +195,18 @@ for (const [way, strays] of [
         await expectPredictAt34South(app);
     });
 }
+
+test('a press in the very moment that the card has gone counts', async ({ app, page }) => {
+    await app.launchAtCard('2027-01-13');
+    await page.evaluate(() => {
+        const find = (selector: string) => document.querySelector<HTMLElement>(selector);
+        const watch = new MutationObserver(() => {
+            if (find('[data-testid=day-card]')) return;
+            watch.disconnect();
+            find('[data-testid=day-2027-01-20]')!.click();
+        });
+        watch.observe(document.body, { childList: true, subtree: true });
+    });
+    await page.keyboard.press('Escape');
+    await app.expectCardOn('2027-01-20');
+});

@@ -1,5 +1,5 @@
 // Stands in for Modal. iOS refuses a presentation while another is up or leaving, and React Native
-// never tries it again (RCTModalHostViewComponentView.mm). Only iOS reports a dismissal.
+// never tries it again (RCTModalHostViewComponentView.mm). It keeps the content until it has left.
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -7,23 +7,26 @@ const FRAME_MS = 16;
 
 export const presenter = { isBusy: false };
 
-export default function Modal({ visible, onShow, onDismiss, children }) {
-    const [isRefused, setRefused] = useState(false);
-    const reportShown = useEffectEvent((wasShown) => (wasShown ? onShow?.() : setRefused(true)));
-    const reportDismissed = useEffectEvent(() => onDismiss?.());
+export default function Modal({ visible, onShow, children }) {
+    const [state, setState] = useState('idle');
+    const report = useEffectEvent((isRefused) => {
+        setState(isRefused ? 'refused' : 'presented');
+        if (!isRefused) onShow?.();
+    });
 
     useEffect(() => {
         if (!visible) return;
-        const isShown = !presenter.isBusy;
-        const showing = setTimeout(() => reportShown(isShown));
-        if (!isShown || Platform.OS !== 'ios') return () => clearTimeout(showing);
+        const isRefused = presenter.isBusy;
+        const showing = setTimeout(() => report(isRefused));
+        if (isRefused || Platform.OS !== 'ios') return () => clearTimeout(showing);
         presenter.isBusy = true;
         return () =>
             void setTimeout(() => {
                 presenter.isBusy = false;
-                reportDismissed();
+                setState('idle');
             }, FRAME_MS);
     }, [visible]);
 
-    return visible && !isRefused ? <View>{children}</View> : null;
+    const isLeaving = Platform.OS === 'ios' && state === 'presented';
+    return (visible && state !== 'refused') || isLeaving ? <View>{children}</View> : null;
 }

@@ -159,7 +159,7 @@ describe('closing', () => {
     ])('by %s', async (_way, close) => {
         await app.launchAtCard('2027-01-22');
         await close();
-        await app.wait(500);
+        await app.finishClosing();
         expect(screen.queryByTestId('day-card')).toBeNull();
     });
 
@@ -187,6 +187,7 @@ describe('closing', () => {
         await pan('body-drag', { translationY: 200 });
         expect(sheetOffset()).toBe(0);
         await pan('header-drag', { translationY: 200 });
+        await app.finishClosing();
         expect(screen.queryByTestId('day-card')).toBeNull();
     });
 

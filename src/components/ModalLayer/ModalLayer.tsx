@@ -1,8 +1,15 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import {
+    type ReactElement,
+    type ReactNode,
+    useEffectEvent,
+    useLayoutEffect,
+    useReducer,
+} from 'react';
 import { Modal, Platform, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import { layout } from '@/tokens';
+import UnmountWatch from './UnmountWatch';
 
 interface ModalLayerProps {
     visible: boolean;
@@ -25,12 +32,15 @@ export default function ModalLayer({
     onHidden,
     children,
 }: ModalLayerProps): ReactElement {
-    // Android's Modal has no onDismiss.
+    // A Modal drops its content when it has gone. Android has no onDismiss, and a browser's comes
+    // late enough for a tap to get in first.
+    const [goneCount, countGone] = useReducer((count) => count + 1, 0);
     const reportHidden = useEffectEvent(() => onHidden?.());
-    useEffect(
-        () => (visible && Platform.OS === 'android' ? () => reportHidden() : undefined),
-        [visible],
-    );
+    useLayoutEffect(() => {
+        if (goneCount > 0) {
+            reportHidden();
+        }
+    }, [goneCount]);
 
     // In a browser the Modal itself is the dialog. On a phone it ignores these props.
     const nativeDialog = Platform.select<ViewProps>({
@@ -51,12 +61,12 @@ export default function ModalLayer({
             aria-label={Platform.select({ web: label })}
             onRequestClose={onRequestClose}
             onShow={onShow}
-            onDismiss={onHidden}
         >
             {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
             <GestureHandlerRootView style={layout.root} {...nativeDialog}>
                 {children}
                 <DoubleTapGuard />
+                <UnmountWatch onUnmount={countGone} />
             </GestureHandlerRootView>
         </Modal>
     );
