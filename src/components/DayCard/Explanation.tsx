@@ -19,7 +19,6 @@ export default function Explanation({ skyPercent, scrollRef }: ExplanationProps)
 
     function toggle(): void {
         setOpen(!isOpen);
-
         hasJustOpened.current = !isOpen;
     }
 

@@ -31,7 +31,6 @@ const FIGURE_WIDTH = 65;
 
 export default function SpringTideList({ day, zone, onChoose }: SpringTideListProps): ReactElement {
     const [isOpen, setOpen] = useState(false);
-
     const season = isOpen ? seasonFrom(day, zone) : null;
     const springs = season?.springs ?? springDaysFrom(day, zone, FOLDED_COUNT);
     const { year } = dateOfDay(day);

@@ -19,7 +19,6 @@ interface ModalLayerProps {
     onRequestClose: () => void;
     onShow?: () => void;
     onHidden?: () => void;
-
     children: ReactNode;
 }
 

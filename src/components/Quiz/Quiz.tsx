@@ -8,13 +8,12 @@ import QuizStart from './QuizStart';
 
 export default function Quiz(): ReactElement {
     const { session, beatBest } = useQuiz();
-    const view = session.state === 'idle' || session.state === 'finished' ? session.state : 'play';
+    const { state } = session;
     return (
         <>
-            {view === 'idle' && <QuizStart />}
-            {view === 'play' && <QuizPlay session={session} />}
-            {view === 'finished' && <QuizResult score={session.score} beatBest={beatBest} />}
-
+            {state === 'idle' && <QuizStart />}
+            {(state === 'answering' || state === 'revealing') && <QuizPlay session={session} />}
+            {state === 'finished' && <QuizResult score={session.score} beatBest={beatBest} />}
             <ChangeAnnouncer message={spokenOutcome(session)} />
         </>
     );

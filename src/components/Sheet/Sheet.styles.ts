@@ -10,7 +10,6 @@ export const styles = StyleSheet.create({
         borderTopRightRadius: radii.pill,
         backgroundColor: colors.raised,
     },
-
     closing: { pointerEvents: 'none' },
     header: { paddingHorizontal: spacing.edge, paddingBottom: spacing.gap },
     handle: {

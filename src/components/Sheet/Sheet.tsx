@@ -36,17 +36,14 @@ export default function Sheet({
         <ModalLayer
             visible={isVisible}
             label={label}
-
             onRequestClose={onRequestClose}
             onShow={onShow}
             onHidden={onHidden}
         >
             <SheetPanel
                 {...panel}
-
                 onRequestClose={onRequestClose}
                 height={height}
-
                 onSlidOut={() => setVisible(false)}
             />
         </ModalLayer>

@@ -22,7 +22,6 @@ export interface SheetPanelProps extends SheetGestureHandlers {
     /** At either side of the children. */
     contentMargin: number;
     onScroll: (offset: number) => void;
-
     onSlidOut: () => void;
     /** Stays in place while the children scroll. */
     header: ReactNode;
@@ -47,7 +46,6 @@ export default function SheetPanel({
     onSwipe,
 }: SheetPanelProps): ReactElement {
     const insets = useSafeAreaInsets();
-
     const timing = useTiming(isOpen ? undefined : CLOSE_MS);
     const [isAtTop, setAtTop] = useState(true);
 
