@@ -31,8 +31,8 @@ test("a card is in the Calendar's language, though the device's has changed sinc
     expect(app.rows('spring-tide')[0]).toMatch(/^Fr\., 22\. Jan\./);
 });
 
-test('in Spanish the title keeps one form all year', async () => {
-    await launchOnHermes('es-ES', '2027-01-22');
+test.each(['es-ES', 'el-GR'])('in %s the title keeps one short form all year', async (locale) => {
+    await launchOnHermes(locale, '2027-01-22');
     await app.press('Close');
     await app.finishClosing();
     await app.layOutText(1, 150);
