@@ -89,7 +89,6 @@ export default function CalendarScreen({ navigation }: ScreenProps<'Calendar'>):
                         year={view.year}
                         month={view.month}
                         titleRef={titleRef}
-
                         onPick={() => showModal('picker')}
                         onToday={showToday}
                         onStep={changeMonth}

@@ -12,9 +12,9 @@ export function useScrollIntoView(): ScrollIntoView {
     const ref = useRef<ScrollView>(null);
     const [height, setHeight] = useState(Infinity);
     return {
-        // A hidden tab has no size.
         scrolling: {
             ref,
+            // A hidden tab has no size.
             onLayout: ({ nativeEvent: { layout } }) =>
                 layout.height > 0 && setHeight(layout.height),
         },

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutChangeEvent, type LayoutRectangle, useWindowDimensions } from 'react-native';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOST_WEEKS } from '@/calendar/months';
 import { useTextRoom } from '@/components/TextGauge/useTextRoom';
@@ -33,7 +33,8 @@ const HEIGHT_AROUND_GRID = sizes.header + 40 + sizes.tabBar;
 export function useGridSizes(): GridSizes {
     const window = useWindowDimensions();
     const insets = useSafeAreaInsets();
-    const [measured, setMeasured] = useState<LayoutRectangle | null>(null);
+    const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
+    const [weeksTop, setWeeksTop] = useState(0);
     const [room, gauge] = useTextRoom();
 
     // On a narrow phone the grid takes some of the margin, to keep each cell a thumb wide.
@@ -45,7 +46,7 @@ export function useGridSizes(): GridSizes {
     );
 
     const height =
-        measured?.height ?? window.height - insets.top - insets.bottom - HEIGHT_AROUND_GRID;
+        measuredHeight ?? window.height - insets.top - insets.bottom - HEIGHT_AROUND_GRID;
     const cellHeight = Math.max(
         leastCellHeight,
         Math.floor(Math.min(height / MOST_WEEKS, 2.2 * cellWidth)),
@@ -59,10 +60,15 @@ export function useGridSizes(): GridSizes {
         cellHeight,
         discSize,
         discInset: Math.max(SMALLEST_INSET, Math.round((cellHeight - numberHeight - discSize) / 3)),
-        weeksTop: measured?.y ?? 0,
+        weeksTop,
         minHeight: MOST_WEEKS * leastCellHeight,
-        // A hidden tab has no size.
-        onLayout: ({ nativeEvent: { layout } }) => layout.height > 0 && setMeasured(layout),
+        onLayout: ({ nativeEvent: { layout } }) => {
+            // A hidden tab has no size.
+            if (layout.height > 0) {
+                setMeasuredHeight(layout.height);
+                setWeeksTop(layout.y);
+            }
+        },
         gauge,
     };
 }

@@ -4,14 +4,12 @@ import { canStepMonth } from '@/calendar/months';
 import PillButton from '@/components/Button/PillButton';
 import StepButton from '@/components/Button/StepButton';
 import { useIsCrowded } from '@/components/TextGauge/useIsCrowded';
-
 import type { CalendarMonth } from '@/types/calendar';
 import { styles } from './MonthHeader.styles';
 import MonthTitle from './MonthTitle';
 
 interface MonthHeaderProps extends CalendarMonth {
     titleRef: RefObject<View | null>;
-
     onPick: () => void;
     onToday: () => void;
     onStep: (step: number) => void;

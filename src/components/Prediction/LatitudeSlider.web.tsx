@@ -60,7 +60,9 @@ export default function LatitudeSlider({
             // A touch gives it no focus, which would leave a typed date unfinished.
             onPointerDown={({ currentTarget }) => currentTarget.focus({ preventScroll: true })}
             // A release on the value that it started from fires no change event.
-            onPointerUp={({ currentTarget }) => onCommit(currentTarget.valueAsNumber)}
+            onPointerUp={({ currentTarget }) =>
+                currentTarget.valueAsNumber === value && onCommit(value)
+            }
             onPointerCancel={() => {
                 isCancelled.current = true;
                 onDrag(null);
