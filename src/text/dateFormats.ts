@@ -7,26 +7,26 @@ export type DateFormat = (day: EpochDay) => string;
 // A day is given as its noon UTC, so the device's zone plays no part.
 const GREGORIAN = { calendar: 'gregory', numberingSystem: 'latn', timeZone: 'UTC' };
 
+const forms: Intl.DateTimeFormatOptions[] = [];
+let formatters: Intl.DateTimeFormat[] | null = null;
+
 /** Hermes ignores the calendar and digits asked for. Better English than a Persian or Thai year. */
-function chooseLocale(): string {
+function makeFormatters(): Intl.DateTimeFormat[] {
     const numeric = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
     const known = new Intl.DateTimeFormat(undefined, { ...GREGORIAN, ...numeric });
-    const numbers = known.format(noonOf(dayOfDate(2027, 11, 22))).match(/\d+/g) ?? [];
-    return ['2027', '11', '22'].every((part) => numbers.some((each) => each === part))
-        ? known.resolvedOptions().locale
-        : 'en-GB';
+    const numbers = known.format(noonOf(dayOfDate(2027, 11, 22))).split(/\D+/);
+    const isGregorian = ['2027', '11', '22'].every((part) => numbers.includes(part));
+    // The device's locale goes unnamed, since Hermes can resolve its name to another calendar or script.
+    const locale = isGregorian ? undefined : 'en-GB';
+    return forms.map((fields) => new Intl.DateTimeFormat(locale, { ...GREGORIAN, ...fields }));
 }
 
-// Chosen on first use, since the first screen shows no date in words. It then holds until the next
-// launch, or a change of the device's language would reach only the formatters not yet made.
-let locale: string | undefined;
-
-/** Formatters are slow to make, so each is made once, when first used. */
+/**
+ * Call it as a module loads. All formatters are made together, when the first is used, so that a
+ * later change of the device's language reaches none of them.
+ */
 export function dateFormat(fields: Intl.DateTimeFormatOptions): DateFormat {
-    let formatter: Intl.DateTimeFormat | undefined;
-    return (day) => {
-        locale ??= chooseLocale();
-        formatter ??= new Intl.DateTimeFormat(locale, { ...GREGORIAN, ...fields });
-        return formatter.format(noonOf(day));
-    };
+    const place = forms.push(fields) - 1;
+    formatters = null;
+    return (day) => (formatters ??= makeFormatters())[place].format(noonOf(day));
 }

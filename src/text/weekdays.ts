@@ -1,7 +1,8 @@
 import { dayOfDate } from '@/calendar/days';
-import { dateFormat } from './dateFormats';
+import { type DateFormat, dateFormat } from './dateFormats';
 
 const A_MONDAY = dayOfDate(2024, 1, 1);
+const FORMS = [dateFormat({ weekday: 'short' }), dateFormat({ weekday: 'narrow' })];
 
 /** The most letters that fit a seventh of a phone's width. */
 const COLUMN_LETTERS = 4;
@@ -14,13 +15,12 @@ interface WeekdayHeadings {
     initials: string[];
 }
 
-function namesOf(weekday: 'short' | 'narrow'): string[] {
-    const name = dateFormat({ weekday });
+function namesOf(name: DateFormat): string[] {
     return Array.from({ length: 7 }, (_, place) => name(A_MONDAY + place));
 }
 
 function listHeadings(): WeekdayHeadings {
-    const [short, narrow] = [namesOf('short'), namesOf('narrow')];
+    const [short, narrow] = FORMS.map(namesOf);
     const fits = short.every((name) => name.length <= COLUMN_LETTERS);
     // A language with no initials of its own, such as Urdu or Swahili, is given English ones by Intl.
     const hasOwnInitials = narrow.join('') !== 'MTWTFSS';

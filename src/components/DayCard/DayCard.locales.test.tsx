@@ -1,17 +1,28 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { plain } from '@test/cases';
 import { device } from '@test/device';
 import * as app from '@test/phone';
 
 // The app settles on its formatters once. This settles them afresh for each phone's locale.
-const mockFormats = new Map();
-jest.mock('@/text/dateFormats', () => ({
-    dateFormat: (fields) => (day) => mockFormats.get('current').dateFormat(fields)(day),
-}));
+jest.mock('@/text/dateFormats', () => {
+    const forms = [];
+    let formats = [];
+    return {
+        dateFormat(fields) {
+            const place = forms.push(fields) - 1;
+            return (day) => formats[place](day);
+        },
+        relaunch: () =>
+            jest.isolateModules(() => {
+                formats = forms.map(jest.requireActual('@/text/dateFormats').dateFormat);
+            }),
+    };
+});
 
 async function launchOnHermes(locale: string, date: string) {
-    Object.assign(device, { locale, isHermes: true });
-    jest.isolateModules(() => mockFormats.set('current', jest.requireActual('@/text/dateFormats')));
+    Object.assign(device, { locale, hermes: Platform.OS });
+    jest.requireMock('@/text/dateFormats').relaunch();
     await app.launchAtCard(date);
 }
 
@@ -21,6 +32,14 @@ test.each(['fa-IR', 'ar-SA', 'th-TH', 'ar-EG'])('%s has Gregorian dates in 0–9
     expect(app.rows('spring-tide')[0]).toMatch(/^Fri 22 Jan – Sun 24 Jan /);
     expect(app.rows('phase-row')[0]).toMatch(/^Last Quarter Fri 29 Jan, 10:5\d$/);
     expect(app.textOf(screen.root)).not.toMatch(/(?![0-9])\p{Nd}/u);
+});
+
+test.each([
+    ['th-TH-u-ca-gregory', /22 มกราคม (ค.ศ. )?2027$/],
+    ['zh-TW', /^2027年1月22日 ?週五$/],
+])('a phone set to %s keeps its calendar and its script', async (locale, date) => {
+    await launchOnHermes(locale, '2027-01-22');
+    expect(app.textOfId('day-card-date')).toMatch(date);
 });
 
 test("a card is in the Calendar's language, though the device's has changed since", async () => {
