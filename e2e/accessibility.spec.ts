@@ -33,7 +33,7 @@ test('the card is a named modal dialog with spoken values, and announces a new d
         app.button(/^Coefficient 107, Tue 19, Spring, Tuesday,? 19 January 2027$/),
     ).toBeVisible();
     await expect(dialog.getByRole('status')).toHaveText(
-        /^Friday,? 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring. At the shore: biggest tides likely.$/,
+        /^Friday,? 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring. The fortnight’s biggest tides likely.$/,
     );
 });
 

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { DEFAULTS } from '../test/cases';
 
@@ -74,11 +75,14 @@ export class App {
     async openCard(date: string) {
         await this.cell(date).click();
         await this.cardAtRest();
+        await this.pause();
     }
+
+    /** A person's pause between two taps that are both meant, and may fall on one spot. */
+    pause = () => this.page.waitForTimeout(400);
 
     async cardAtRest() {
         await expect(this.card).toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
-        await expect(this.id('double-tap-guard')).toHaveCount(0);
     }
 
     async expectCardOn(date: string) {
@@ -94,11 +98,26 @@ export class App {
 
     async doubleTap(target: Locator, gapMs = 60) {
         await target.tap({ trial: true });
-        const { x, y } = await centreOf(target);
-        await this.page.touchscreen.tap(x, y);
-        await this.page.waitForTimeout(gapMs);
-        await this.page.touchscreen.tap(x, y);
-        await expect(this.id('double-tap-guard')).toHaveCount(0);
+        const at = await centreOf(target);
+        await this.tapInTurn([at, at], gapMs);
+        await this.pause();
+    }
+
+    /** Real touches, whose own times are `gapMs` from a release to the next, however busy the machine is. */
+    async tapInTurn(points: Point[], gapMs: number, heldMs = 0) {
+        const session = await this.page.context().newCDPSession(this.page);
+        let time = Date.now();
+        const touch = async (type, touchPoints: Point[], afterMs: number) => {
+            time += afterMs;
+            await sleep(Math.max(0, time - Date.now()));
+            const timestamp = time / 1000;
+            await session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+        };
+        for (const [place, point] of points.entries()) {
+            await touch('touchStart', [point], place && gapMs);
+            await touch('touchEnd', [], heldMs);
+        }
+        await session.detach();
     }
 
     /** Real touch events, so that the browser's own scrolling takes part. */

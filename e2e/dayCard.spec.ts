@@ -286,6 +286,31 @@ test('at the top of a tall card with large text, the strip stays under the finge
     }
 });
 
+test('with slightly larger text, the strip stays under the finger as a full moon’s notes go', async ({
+    app,
+    page,
+}) => {
+    // The card is at its top, so it cannot scroll to make up for the three lines.
+    await page.setViewportSize({ width: 360, height: 800 });
+    await app.launchAtCard('2027-01-22');
+    await app.scaleText(1.15);
+    await page.waitForTimeout(300);
+    const stripTop = async () => Math.round((await app.id('tide-strip').boundingBox())!.y);
+    const before = await stripTop();
+    for (const day of ['Sun 24', 'Fri 22']) {
+        await app.button(new RegExp(`, ${day},`)).tap();
+        await app.expectCardOn(`2027-01-${day.slice(4)}`);
+        await expect.poll(stripTop).toBe(before);
+    }
+});
+
+test('at 320 wide the longest shore line takes one line', async ({ app, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launchAtCard('2027-01-09');
+    await expect(app.id('day-card-shore')).toHaveText('The fortnight’s biggest tides likely');
+    expect((await app.id('day-card-shore').boundingBox())!.height).toBeLessThan(2 * 15);
+});
+
 for (const [change, make] of [
     ['larger text', (app: App) => app.scaleText(1.5)],
     ['a narrower window', (app: App) => app.page.setViewportSize({ width: 280, height: 640 })],

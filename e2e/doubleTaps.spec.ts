@@ -36,9 +36,7 @@ for (const [reducedMotion, gapMs] of [
         const at = { x: x + 22, y: y + height - 1 };
         // Only a test if a day lies under the foot of the button.
         expect((await app.cell('2027-01-03').boundingBox())!.y).toBeLessThan(at.y);
-        await page.touchscreen.tap(at.x, at.y);
-        await page.waitForTimeout(gapMs);
-        await page.touchscreen.tap(at.x, at.y);
+        await app.tapInTurn([at, at], gapMs);
         await page.waitForTimeout(500);
         await app.expectCardClosed();
     });
@@ -55,11 +53,9 @@ for (const [reducedMotion, gapMs] of [
         await page.emulateMedia({ reducedMotion });
         await app.launch();
         await app.goTo('Calendar');
-        const { x, y } = await centreOf(app.button('Next month'));
+        const at = await centreOf(app.button('Next month'));
         await app.openCard('2027-01-13');
-        await page.touchscreen.tap(x, y);
-        await page.waitForTimeout(gapMs);
-        await page.touchscreen.tap(x, y);
+        await app.tapInTurn([at, at], gapMs);
         await app.expectCardClosed();
         await expect(app.heading).toContainText('January 2027');
     });
@@ -68,6 +64,25 @@ for (const [reducedMotion, gapMs] of [
 test('a double tap on Show six months unfolds it, and keeps the day', async ({ app }) => {
     await app.launchAtCard('2027-02-07');
     await app.doubleTap(app.button(/Show six months/));
+    await expect(app.button(/Show fewer/)).toBeAttached();
+    await app.expectCardOn('2027-02-07');
+});
+
+test('a second tap that is slow to lift is dropped too', async ({ app }) => {
+    await app.launchAtCard('2027-02-07');
+    const at = await centreOf(app.button(/Show six months/));
+    await app.tapInTurn([at, at], 250, 200);
+    await app.pause();
+    await expect(app.button(/Show fewer/)).toBeAttached();
+    await app.expectCardOn('2027-02-07');
+});
+
+test('a second click that is slow to lift is dropped too', async ({ app }) => {
+    await app.launchAtCard('2027-02-07');
+    await app.button(/Show six months/).click();
+    await app.page.mouse.down();
+    await app.pause();
+    await app.page.mouse.up();
     await expect(app.button(/Show fewer/)).toBeAttached();
     await app.expectCardOn('2027-02-07');
 });
@@ -126,6 +141,18 @@ for (const gapMs of [60, 250]) {
         expect(Math.abs((await centreOf(app.field('Latitude'))).y - at.y)).toBeLessThan(22);
     });
 }
+
+test('a finger that comes down late in the half second after Change, and lifts after it, keeps the latitude', async ({
+    app,
+    page,
+}) => {
+    await app.launchAtCard('2027-01-15', { latitudeDeg: -34 });
+    await app.text('Change').tap();
+    await page.waitForFunction(() => document.querySelector('input[type=range]'));
+    const [at] = await Promise.all([centreOf(app.field('Latitude')), page.waitForTimeout(200)]);
+    await app.tapInTurn([at], 0, 350);
+    await expectPredictAt34South(app);
+});
 
 async function expectPredictAt34South(app: App) {
     await app.page.waitForTimeout(300);

@@ -22,6 +22,7 @@ for (const [year, month, date] of [
         await app.field('Year').tap();
         await page.keyboard.type(year);
         await app.id(`month-${month}`).tap();
+        await app.pause();
         await app.cell(date).tap();
         await app.expectCardOn(date);
         await app.button('Close').tap();
@@ -44,6 +45,7 @@ test('a second tap on the tab returns to today, and a first does not', async ({ 
     await app.goTo('Quiz');
     await app.goTo('Calendar');
     await expect(title(app)).toHaveText('February 2027');
+    await app.pause();
     await app.goTo('Calendar');
     await expect(title(app)).toHaveText('January 2027');
 });
@@ -84,6 +86,7 @@ test('a bad year gets a message and moves nothing, and cancelling changes nothin
     const july = await app.id('month-7').boundingBox();
     for (const text of ['', '19', '1899', '2101']) {
         await app.field('Year').fill(text);
+        await app.pause();
         await app.id('month-7').tap();
         await expect(page.getByRole('alert')).toHaveText('Enter a year from 1900 to 2100');
         expect(await app.id('month-7').boundingBox()).toEqual(july);
@@ -118,6 +121,7 @@ test('under large text a refusal moves no month, and the year can be typed over'
     await expect(page.getByRole('alert')).toBeVisible();
     expect(await app.id('month-7').boundingBox()).toEqual(july);
     await page.keyboard.type('1969\n');
+    await app.pause();
     await app.id('month-7').tap();
     await expect(title(app)).toHaveText('July 1969');
 });
@@ -295,6 +299,35 @@ for (const [width, height, scale] of [
         }
     });
 }
+
+test('where the month scrolls, every change of month but Today starts from the top', async ({
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 412, height: 400 });
+    await launchAtCalendar(app, '2026-11-30T12:00Z');
+    await expect(app.cell('2026-11-30')).toBeInViewport({ ratio: 1 });
+    for (const [change, month] of [
+        [() => app.button('Next month').tap(), 'December 2026'],
+        [() => app.button('Previous month').tap(), 'November 2026'],
+        [
+            () =>
+                title(app)
+                    .tap()
+                    .then(() => app.id('month-7').tap()),
+            'July 2026',
+        ],
+    ] as const) {
+        await expect(app.id('weekdays')).not.toBeInViewport();
+        await change();
+        await expect(title(app)).toHaveText(month);
+        await expect(app.id('weekdays')).toBeInViewport({ ratio: 1 });
+        await app
+            .cells()
+            .last()
+            .evaluate((cell) => cell.scrollIntoView());
+    }
+});
 
 test('an open card only delays the move into February', async ({ app, page }) => {
     await app.launchAtCard('2027-01-28', { now: '2027-01-28T12:00Z' });

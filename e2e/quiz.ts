@@ -11,6 +11,8 @@ export async function answer(app: App, isRight: boolean) {
 }
 
 export async function playRounds(app: App, answers: boolean[], afterEach = async () => {}) {
+    // An answer may lie where Start was.
+    await app.pause();
     for (const [index, isRight] of answers.entries()) {
         await expect(app.text(`Round ${index + 1}/10`)).toBeVisible();
         await answer(app, isRight);

@@ -46,6 +46,7 @@ export async function tour(app: App, look: (view: string) => Promise<unknown>) {
             [setTimeout, window.endReveal] = [later, run];
         };
     } null`);
+    await app.pause();
     await answer(app, false);
     await look('quiz reveal');
     await expect(app.button(/wrong answer$/)).toBeVisible();

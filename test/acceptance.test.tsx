@@ -63,7 +63,7 @@ test('5. Day detail', async () => {
         '59',
     ]);
     await app.tap(screen.getByTestId('backdrop', { includeHiddenElements: true }));
-    await app.wait(500);
+    await app.finishClosing();
     expect(screen.queryByTestId('day-card')).toBeNull();
 });
 

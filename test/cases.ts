@@ -36,8 +36,11 @@ export const WORKED_SHORE_LINES = ([
     ['1900-01-01', 'UTC', 116, 'large'],
     // Brest's published coefficients that day are 74 and 78.
     ['2026-08-27', 'Europe/Paris', null, 'medium'],
+    // Brest is near 40, and then at its peak.
+    ['2026-05-10', 'Europe/Paris', null, 'small'],
+    ['2026-05-18', 'Europe/Paris', null, 'biggest'],
 ] as const).map(([date, zone, coefficient, word]) => (
-    { date, zone, coefficient, line: `At the shore: ${word} tides likely` }
+    { date, zone, coefficient, line: word === 'biggest' ? 'The fortnight’s biggest tides likely' : `At the shore: ${word} tides likely` }
 ));
 
 // A card, its zone, its name, and the fullest night if it names one.

@@ -16,15 +16,21 @@ export default function Modal({ visible, onShow, children }) {
 
     useEffect(() => {
         if (!visible) return;
-        const isRefused = presenter.isBusy;
-        const showing = setTimeout(() => report(isRefused));
-        if (isRefused || Platform.OS !== 'ios') return () => clearTimeout(showing);
-        presenter.isBusy = true;
-        return () =>
-            void setTimeout(() => {
+        // Native code acts after the commit, so it never sees StrictMode's trial clean-up.
+        let isPresented = false;
+        const showing = setTimeout(() => {
+            report(presenter.isBusy);
+            isPresented = Platform.OS === 'ios' && !presenter.isBusy;
+            presenter.isBusy ||= isPresented;
+        });
+        return () => {
+            clearTimeout(showing);
+            if (!isPresented) return;
+            setTimeout(() => {
                 presenter.isBusy = false;
                 setState('idle');
             }, FRAME_MS);
+        };
     }, [visible]);
 
     const isLeaving = Platform.OS === 'ios' && state === 'presented';

@@ -2,7 +2,7 @@
 import datePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Modal, Platform, TextInput } from 'react-native';
+import { AccessibilityInfo, AppState, Modal, Platform, StyleSheet, TextInput } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
@@ -15,7 +15,7 @@ type Element = ReturnType<typeof screen.getByText>;
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function launch({ now = '2027-01-06T09:30Z', ...settings } = {}) {
+export async function launch({ now = '2027-01-06T09:30Z', wrapper = undefined, ...settings } = {}) {
     jest.setSystemTime(new Date(now));
     if (Object.keys(settings).length > 0) {
         disk.put(JSON.stringify({ ...DEFAULTS, ...settings }));
@@ -26,7 +26,7 @@ export async function launch({ now = '2027-01-06T09:30Z', ...settings } = {}) {
     }
 
     presenter.isBusy = false;
-    render(<App />);
+    render(<App />, { wrapper });
     await wait(0);
 }
 
@@ -35,8 +35,14 @@ export async function restart() {
     await launch({ now: new Date().toISOString() });
 }
 
-export async function tap(element: Element) {
-    fireEvent.press(element, { nativeEvent: { pageX: 100, pageY: 100 } });
+/** Touches carry times of their own, which owe nothing to the app's timers. */
+let touchTime = 0;
+
+/** A touch that begins `gapMs` after the last one ended: by default, a person's pause. */
+export async function tap(element: Element, { gapMs = 1000, heldMs = 80, x = 100, y = 100 } = {}) {
+    const nativeEvent = { pageX: x, pageY: y };
+    fireEvent(element, 'touchStart', { nativeEvent, timeStamp: (touchTime += gapMs) });
+    fireEvent.press(element, { nativeEvent, timeStamp: (touchTime += heldMs) });
     await wait(0);
 }
 
@@ -180,6 +186,15 @@ export async function slider(
     await wait(5);
     await followingThumb(() => act(async () => alongside()));
     await followingThumb(() => wait(100));
+}
+
+/** A tap on the track, which native code gets only if no view around the slider turns it away. */
+export async function tapSlider(latitude: number) {
+    for (let view = nativeSlider(); view; view = view.parent) {
+        const { style, contentContainerStyle } = view.props;
+        if (StyleSheet.flatten([style, contentContainerStyle]).pointerEvents === 'none') return;
+    }
+    await slideTo(latitude);
 }
 
 export const startScroll = () => fireEvent(nativeSlider(), 'scrollBeginDrag');

@@ -5,8 +5,8 @@ import { type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AppState, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import Snackbar from '@/components/Snackbar/Snackbar';
+import { noteTouchStart } from '@/services/doubleTaps';
 import { loadSettings, saveUnsaved, useSettings } from '@/stores/settings';
 import { colors, layout } from '@/tokens';
 import CrashScreen from './CrashScreen';
@@ -31,7 +31,11 @@ export default function App(): ReactElement {
     }, [isLoaded]);
 
     return (
-        <View style={[layout.root, { backgroundColor: colors.screen }]}>
+        <View
+            onTouchStart={noteTouchStart}
+            onPointerDown={noteTouchStart}
+            style={[layout.root, { backgroundColor: colors.screen }]}
+        >
             <StatusBar style="light" />
             {/* On Android 8 and 9 React Native overrides the style that app.config.ts sets. */}
             <NavigationBar style="light" />
@@ -42,7 +46,6 @@ export default function App(): ReactElement {
                 </ErrorBoundary>
                 <Snackbar />
             </SafeAreaProvider>
-            <DoubleTapGuard />
         </View>
     );
 }

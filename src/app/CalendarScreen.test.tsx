@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, ScrollView } from 'react-native';
+import { fakeScroller } from '@test/fakeScroller';
 import * as app from '@test/phone';
 import * as dayCell from '@/components/MonthGrid/DayCell';
 
@@ -122,6 +123,26 @@ test.each([
     expect(app.monthTitle()).toBe('December 2026');
     await goBack();
     expect(app.button(/, today/)).toBe(app.cell('2027-01-06'));
+});
+
+test('a double tap on the tab comes back to the month that was left', async () => {
+    await launchAtCalendar();
+    await app.press('Next month');
+    await app.tap(app.button('Next month'), { gapMs: 100 });
+    await app.goTo('Quiz');
+    await app.goTo('Calendar');
+    await app.tap(screen.getByLabelText('Calendar'), { gapMs: 100 });
+    expect(app.monthTitle()).toBe('March 2027');
+});
+
+test('after the right end of Today, every tap on Previous month counts', async () => {
+    await launchAtCalendar();
+    await app.tap(app.button('Go to today'), { x: 275 });
+    for (let tap = 0; tap < 4; tap++) {
+        await app.wait(250);
+        await app.tap(app.button('Previous month'), { gapMs: 170, x: 300 });
+    }
+    expect(app.monthTitle()).toBe('September 2026');
 });
 
 describe('when the month ends', () => {
@@ -267,17 +288,60 @@ describe('for a screen reader', () => {
     });
 });
 
-test("where the grid scrolls, today's cell is in view at first and on each return", async () => {
-    const lastScroll = () => jest.mocked(ScrollView.prototype.scrollTo).mock.lastCall?.[0].y;
+describe('where the grid scrolls', () => {
     const layOut = (view, layout) => fireEvent(view, 'layout', { nativeEvent: { layout } });
-    await launchAtCalendar({ now: '2026-11-30T12:00Z' });
-    layOut(screen.UNSAFE_getAllByType(ScrollView).at(-1), { height: 400 });
-    layOut(screen.getByTestId('weeks'), { y: 40, height: 432 });
+    let scroller;
+
+    beforeEach(async () => {
+        await launchAtCalendar({ now: '2026-11-30T12:00Z' });
+        const view = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+        scroller = fakeScroller(view);
+        layOut(view, { height: 400 });
+        await app.wait(50);
+        scroller.growBy(92);
+        layOut(screen.getByTestId('weeks'), { y: 40, height: 432 });
+        await app.wait(50);
+    });
+
     // The 30th is alone in the sixth week, whose foot is 77 points below the fold.
-    expect(lastScroll()).toBeGreaterThanOrEqual(77);
-    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
-    await app.press('Next month');
-    expect(lastScroll()).toBeUndefined();
-    await app.press('Go to today');
-    expect(lastScroll()).toBeGreaterThanOrEqual(77);
+    const expectTodayInView = () => expect(scroller.offset).toBeGreaterThanOrEqual(77);
+
+    test("today's cell is in view at first, though the grid has only just grown", () => {
+        expectTodayInView();
+    });
+
+    test('Today brings it back, from its own month or another', async () => {
+        scroller.offset = 0;
+        await app.press('Go to today');
+        expectTodayInView();
+        await app.press('Next month');
+        await app.press('Go to today');
+        expectTodayInView();
+    });
+
+    test("any other change of month starts from the top, even into today's", async () => {
+        for (const change of [
+            () => app.press('Next month'),
+            () => app.press('Previous month'),
+            async () => {
+                await app.tap(screen.getByTestId('go-to-month'));
+                await app.press('Next year');
+                await app.press('Nov');
+            },
+        ]) {
+            scroller.offset = 50;
+            await change();
+            await app.wait(50);
+            expect(scroller.offset).toBe(0);
+        }
+    });
+
+    test('a card, or a passing minute, leaves the month where it was scrolled to', async () => {
+        scroller.offset = 50;
+        await app.openCard('2026-11-20');
+        await app.press('Next day');
+        await app.press('Close');
+        await app.finishClosing(60_000);
+        expect(scroller.offset).toBe(50);
+    });
 });

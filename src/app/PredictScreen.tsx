@@ -7,7 +7,11 @@ import Screen from '@/components/Screen/Screen';
 import { useClock } from '@/hooks/useClock';
 import { useFutureMoment } from '@/hooks/useFutureMoment';
 import { moveFocusTo } from '@/services/focus';
+import { scrollTo } from '@/services/scrolling';
 import type { ScreenProps } from './routes';
+
+/** A second or third tap on the card's Change link would land on Predict's controls. */
+const ARRIVAL_MS = 500;
 
 export default function PredictScreen({ navigation, route }: ScreenProps<'Predict'>): ReactElement {
     const reading = useClock();
@@ -19,15 +23,18 @@ export default function PredictScreen({ navigation, route }: ScreenProps<'Predic
     const goesToLatitude = route.params?.goesToLatitude;
     useEffect(() => {
         if (goesToLatitude) {
-            scrollRef.current?.scrollTo({ y: 0, animated: false });
+            scrollTo(scrollRef, 0);
             moveFocusTo(sliderRef);
-            navigation.setParams({ goesToLatitude: false });
+            const settle = (): void => navigation.setParams({ goesToLatitude: false });
+            const timer = setTimeout(settle, ARRIVAL_MS);
+            return () => clearTimeout(timer);
         }
     }, [goesToLatitude, navigation]);
 
     return (
         <Screen
             title="Predict"
+            takesNoTouch={goesToLatitude}
             scrolling={{
                 ref: scrollRef,
                 onScrollBeginDrag: () => void (scrollCountRef.current += 1),

@@ -17,7 +17,6 @@ export default function TabButton(tab: BottomTabBarButtonProps): ReactElement {
     return (
         <Tappable
             {...KEYBOARD}
-            repeatable
             role={tab.role}
             aria-label={tab['aria-label']}
             aria-selected={tab['aria-selected']}

@@ -1,5 +1,6 @@
 import { type RefObject, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { scrollTo } from '@/services/scrolling';
 
 interface ScrollIntoView {
     /** For the ScrollView. */
@@ -18,7 +19,6 @@ export function useScrollIntoView(): ScrollIntoView {
             onLayout: ({ nativeEvent: { layout } }) =>
                 layout.height > 0 && setHeight(layout.height),
         },
-        showDownTo: (depth) =>
-            ref.current?.scrollTo({ y: Math.max(0, depth - height), animated: false }),
+        showDownTo: (depth) => scrollTo(ref, Math.max(0, depth - height)),
     };
 }

@@ -13,8 +13,11 @@ function dropIfCarriedOver(key: KeyboardEvent): void {
 }
 
 function dropIfStray(event: MouseEvent): void {
+    const isOnOtherField =
+        event.target instanceof HTMLInputElement && event.target !== press?.target;
+    const isStray = press && (press.isCancelled || !press.target.isConnected || isOnOtherField);
     // A click by keyboard or screen reader has a count of 0, and no press of its own.
-    if (event.detail > 0 && press && (press.isCancelled || !press.target.isConnected)) {
+    if (event.detail > 0 && isStray) {
         event.preventDefault();
         event.stopPropagation();
     }

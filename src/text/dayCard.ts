@@ -54,7 +54,9 @@ export function moonNotes(
 }
 
 export function shoreText(tides: ShoreTides): string {
-    return `At the shore: ${tides} tides likely`;
+    return tides === 'biggest'
+        ? 'The fortnight’s biggest tides likely'
+        : `At the shore: ${tides} tides likely`;
 }
 
 export function spokenDaySummary(day: EpochDay, moon: MoonState, tides: ShoreTides): string {
@@ -79,7 +81,7 @@ export function explanationOf(skyPercent: number): string[] {
     return [
         'The coefficient is a rough score for tide strength. If your safety depends on the tide, use local tide tables.',
         '“Spring” is not the season: it means higher high water and lower low water. “Neap” is the opposite.',
-        'The underlined days usually catch the fortnight’s biggest tide, but say little where there is one tide a day.',
+        'Some coasts differ, but underlined days usually catch the fortnight’s biggest tide. They say little where there is one tide a day.',
         'The score is 70% sun–moon alignment, 30% the moon’s nearness. It ignores equinoxes, and isn’t France’s official scale.',
         `Percent lit follows the average lunar month. In the sky at the time above: ${skyPercent}% lit.`,
     ];

@@ -1,39 +1,30 @@
-import type { ReactElement, Ref } from 'react';
-import { type StyleProp, Text, type View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
 import { layout, typography } from '@/tokens';
 import { styles } from './Button.styles';
-import Tappable from './Tappable';
+import Tappable, { type TappableProps } from './Tappable';
 
-interface PillButtonProps {
-    ref?: Ref<View>;
+interface PillButtonProps extends TappableProps {
     text: string;
     /** What a screen reader says, if the text is not enough. */
     label?: string;
-    onPress: () => void;
-    disabled?: boolean;
     /** Grey rather than the accent. */
     quiet?: boolean;
-    style?: StyleProp<ViewStyle>;
-    testID?: string;
 }
 
 export default function PillButton({
-    ref,
     text,
     label,
-    onPress,
     disabled,
     quiet = false,
     style,
-    testID,
+    ...props
 }: PillButtonProps): ReactElement {
     return (
         <Tappable
-            ref={ref}
-            testID={testID}
+            {...props}
             disabled={disabled}
             aria-label={label}
-            onPress={onPress}
             style={[styles.pill, !quiet && styles.accent, disabled && styles.disabled, style]}
         >
             <Text style={[typography.strong, layout.centredText, !quiet && styles.onAccent]}>

@@ -1,13 +1,13 @@
 import type { ReactElement, Ref } from 'react';
 import { type GestureResponderEvent, Pressable, type View, type ViewProps } from 'react-native';
-import { guardTap } from '@/stores/tapGuard';
+import { acceptPress } from '@/services/doubleTaps';
 import { colors } from '@/tokens';
 import { styles } from './Button.styles';
 
-interface TappableProps extends ViewProps {
+export interface TappableProps extends ViewProps {
     onPress?: (tap: GestureResponderEvent) => void;
     disabled?: boolean;
-    /** Every tap counts. Otherwise a double tap acts once, since it may land on something new. */
+    /** Meant to be tapped again and again, so the tap after one on it always counts. */
     repeatable?: boolean;
     ref?: Ref<View>;
 }
@@ -21,17 +21,10 @@ export default function Tappable({
     onPress,
     ...props
 }: TappableProps): ReactElement {
-    function press(tap: GestureResponderEvent): void {
-        if (!repeatable) {
-            guardTap(tap.nativeEvent);
-        }
-        onPress?.(tap);
-    }
-
     return (
         <Pressable
             role="button"
-            onPress={press}
+            onPress={(tap) => acceptPress(tap, repeatable) && onPress?.(tap)}
             android_ripple={RIPPLE}
             style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
             {...props}

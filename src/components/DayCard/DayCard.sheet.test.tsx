@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StrictMode } from 'react';
 import { AccessibilityInfo, ScrollView } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { plain } from '@test/cases';
 import { device } from '@test/device';
+import { fakeScroller } from '@test/fakeScroller';
 import * as app from '@test/phone';
 
 const [[, setReducedMotion]] = jest
@@ -13,6 +15,9 @@ const [[, setReducedMotion]] = jest
 
 const card = () => screen.getByTestId('day-card');
 const sheetOffset = () => getAnimatedStyle(card()).transform[0].translateY;
+// Under large text a Full Moon's notes take 60 points that other days do not.
+const stripTop = () => (app.textOfId('day-card-name') === 'Full Moon' ? 500 : 440);
+const withLargeText = ({ testID }) => (testID === 'tide-strip' ? stripTop() : 0);
 
 async function pan(gesture: string, movement: object, state: State = State.END) {
     const events = [
@@ -81,13 +86,7 @@ describe('changing day', () => {
 
         beforeEach(async () => {
             await app.launchAtCard('2027-01-22');
-            // Under large text a Full Moon's notes take 60 points that other days do not.
-            device.topOf = ({ testID }) =>
-                testID !== 'tide-strip'
-                    ? 0
-                    : app.textOfId('day-card-name') === 'Full Moon'
-                      ? 500
-                      : 440;
+            device.topOf = withLargeText;
             scrollTo(400);
         });
 
@@ -133,6 +132,32 @@ describe('changing day', () => {
             await app.wait(60_000);
             expect(lastScroll()).toBeUndefined();
         });
+    });
+});
+
+describe('as the card grows', () => {
+    let scroller;
+    beforeEach(async () => {
+        await app.launchAtCard('2027-01-20');
+        scroller = fakeScroller(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+    });
+
+    test('the explanation scrolls into view', async () => {
+        await app.press(/How this is worked out/);
+        scroller.growBy(250);
+        fireEvent(screen.getByText(/local tide tables/), 'layout', {
+            nativeEvent: { layout: { y: 800 } },
+        });
+        await app.wait(50);
+        expect(scroller.offset).toBe(250);
+    });
+
+    test('the strip stays put', async () => {
+        device.topOf = withLargeText;
+        scroller.growBy(60);
+        await app.press(/, Fri 22,/);
+        await app.wait(50);
+        expect(scroller.offset).toBe(60);
     });
 });
 
@@ -205,41 +230,115 @@ describe('closing', () => {
         },
     );
 
+    test('Go to month does not open during the slide, and does afterwards', async () => {
+        await app.launchAtCard('2027-01-22');
+        const title = screen.getByTestId('go-to-month', { includeHiddenElements: true });
+        await app.press('Close');
+        await app.wait(60);
+        await app.tap(title);
+        expect(card()).toBeOnTheScreen();
+        await app.finishClosing();
+        expect(screen.queryByLabelText('Year')).toBeNull();
+        await app.tap(title);
+        expect(screen.getByLabelText('Year')).toBeOnTheScreen();
+    });
+
     test('neither a tap nor a drag can hold back a card that is closing', async () => {
         await app.launchAtCard('2027-01-22');
         await app.press('Close');
         await app.press('Next day');
         await pan('header-drag', { translationY: 20 });
+        await app.finishClosing(0);
         expect(screen.queryByTestId('day-card')).toBeNull();
-        await app.finishClosing();
         expect(app.lastFocused().testID).toBe('day-2027-01-22');
     });
 });
 
 describe('a double tap', () => {
-    const guards = () =>
-        screen.queryAllByTestId('double-tap-guard', { includeHiddenElements: true });
+    const backdrop = () => screen.getByTestId('backdrop', { includeHiddenElements: true });
+    const lastRow = () => screen.getAllByTestId('spring-tide').at(-1)!;
 
-    test('on Change finds its own spot covered, on Predict as well', async () => {
-        await app.launchAtCard('2027-01-15');
-        fireEvent.press(app.button(/change latitude/), { nativeEvent: { pageX: 290, pageY: 215 } });
-        await app.finishClosing(250);
-        expect(screen.getByRole('adjustable', { name: 'Latitude' })).toBeOnTheScreen();
-        expect(guards()).toHaveLength(1);
-        expect(guards()[0]).toHaveStyle({ left: 290, top: 215 });
-        await app.wait(100);
-        expect(guards()).toEqual([]);
+    beforeEach(() => app.launchAtCard('2027-01-13', { latitudeDeg: -34 }));
+
+    test('on a cell leaves its card open', async () => {
+        await app.tap(backdrop(), { gapMs: 100 });
+        await app.finishClosing();
+        expect(app.cardDate()).toBe('Wednesday 13 January 2027');
+    });
+
+    test('on Close opens nothing beneath it', async () => {
+        await app.press('Close');
+        await app.finishClosing(200);
+        await app.tap(app.cell('2027-01-03'), { gapMs: 250 });
+        expect(screen.queryByTestId('day-card')).toBeNull();
+    });
+
+    const [ONCE, TWICE] = ['Monday 8 February 2027', 'Sunday 21 February 2027'];
+    test.each([
+        [{ gapMs: 349 }, ONCE],
+        [{ gapMs: 351 }, TWICE],
+        [{ gapMs: 300, heldMs: 400 }, ONCE],
+        [{ gapMs: 100, x: 121, y: 79 }, ONCE],
+        [{ gapMs: 100, x: 122, y: 78 }, TWICE],
+    ])(
+        'on a row, with a second touch of %j, shows %s, however slow the render',
+        async (second, date) => {
+            await app.tap(lastRow());
+            await app.wait(2000);
+            await app.tap(lastRow(), second);
+            expect(app.cardDate()).toBe(date);
+        },
+    );
+
+    test('on the dimmed Next month costs one tap of a steady run, and no more', async () => {
+        await app.tap(backdrop());
+        for (let tap = 0; tap < 12; tap++) {
+            await app.finishClosing(200);
+            await app.tap(app.button('Next month'), { gapMs: 170 });
+        }
+        expect([screen.queryByTestId('day-card'), app.monthTitle()]).toEqual([
+            null,
+            'December 2027',
+        ]);
+    });
+
+    test('on Change, or a third tap, leaves the latitude alone, and a later tap sets it', async () => {
+        await app.press(/change latitude/);
+        await app.finishClosing(150);
+        for (const untilNext of [200, 300]) {
+            await app.tapSlider(50);
+            expect(screen.getByText('34° S')).toBeOnTheScreen();
+            await app.wait(untilNext);
+        }
+        await app.tapSlider(50);
+        expect(screen.getByText('50° N')).toBeOnTheScreen();
     });
 
     test.each([
         ["Android's back button", () => act(async () => app.modal().props.onRequestClose())],
-        ['a screen reader', async () => fireEvent.press(app.button('Close'), { nativeEvent: {} })],
-    ])('is not expected after a close by %s', async (_way, close) => {
-        await app.launchAtCard('2027-01-15');
+        ['TalkBack', async () => fireEvent.press(app.button('Close'), { nativeEvent: {} })],
+        ['a key', async () => fireEvent.press(app.button('Close'), {})],
+    ])('is never made with %s, which closes the card at once', async (_way, close) => {
         await close();
         await app.finishClosing(200);
-        expect([screen.queryByTestId('day-card'), guards()]).toEqual([null, []]);
+        await app.tap(app.cell('2027-01-03'), { gapMs: 250, x: 350 });
+        expect(app.cardDate()).toBe('Sunday 3 January 2027');
     });
+});
+
+test('under StrictMode the card stays open, closes and opens again', async () => {
+    jest.mocked(console.error).mockImplementation(() => undefined);
+    await app.launchAtCard('2027-01-22', { wrapper: StrictMode });
+    expect([app.cardDate(), sheetOffset()]).toEqual(['Friday 22 January 2027', 0]);
+    await app.press('Close');
+    await app.finishClosing();
+    expect(screen.queryByTestId('day-card')).toBeNull();
+    await app.openCard('2027-01-05');
+    expect(app.cardDate()).toBe('Tuesday 5 January 2027');
+    // React Native's Animated and Gesture Handler still call findNodeHandle, which StrictMode reports.
+    const logged = jest.mocked(console.error);
+    expect(logged.mock.calls.filter(([, name]) => name !== 'findNodeHandle')).toEqual([]);
+    logged.mockClear();
 });
 
 describe('for everyone', () => {
@@ -267,7 +366,7 @@ describe('for everyone', () => {
         expect(
             jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat().map(plain),
         ).toEqual([
-            'Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring. At the shore: biggest tides likely.',
+            'Friday 22 January 2027. Full Moon, 100% lit. Tidal coefficient 119, Spring. The fortnight’s biggest tides likely.',
         ]);
     });
 

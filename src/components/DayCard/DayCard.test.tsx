@@ -204,7 +204,7 @@ describe('the tides', () => {
         await app.press(row);
         expect([app.cardDate(), app.textOfId('day-card-shore')]).toEqual([
             opened,
-            'At the shore: biggest tides likely',
+            'The fortnight’s biggest tides likely',
         ]);
     });
 });
@@ -228,7 +228,7 @@ test('the explanation starts folded, and opens with the meaning and the safety s
         /“Spring” is not the season.* higher high water and lower low water/,
     );
     expect(explanation).toMatch(
-        /underlined days usually .* say little where there is one tide a day/,
+        /Some coasts differ, .*underlined days usually .* say little where there is one tide a day/,
     );
     expect(explanation.split(' ').length).toBeLessThan(100);
 });

@@ -1,6 +1,7 @@
 import { type ReactElement, type RefObject, useRef, useState } from 'react';
 import { type LayoutChangeEvent, type ScrollView, Text, View } from 'react-native';
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { scrollTo } from '@/services/scrolling';
 import { explanationOf } from '@/text/dayCard';
 import { layout, typography } from '@/tokens';
 import { styles } from './DayCard.styles';
@@ -26,7 +27,7 @@ export default function Explanation({ skyPercent, scrollRef }: ExplanationProps)
     function scrollIntoView({ nativeEvent }: LayoutChangeEvent): void {
         if (hasJustOpened.current) {
             hasJustOpened.current = false;
-            scrollRef.current?.scrollTo({ y: nativeEvent.layout.y, animated });
+            scrollTo(scrollRef, nativeEvent.layout.y, animated);
         }
     }
 

@@ -1,5 +1,6 @@
 import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import type { ScrollView, View } from 'react-native';
+import { scrollTo } from '@/services/scrolling';
 import type { EpochDay } from '@/types/calendar';
 
 interface CardScroll {
@@ -39,7 +40,7 @@ export function useCardScroll(day: EpochDay): CardScroll {
         if (shift) {
             const wanted = held.offset - held.slack + shift;
             setSlack(Math.max(0, -wanted));
-            scrollRef.current?.scrollTo({ y: Math.max(0, wanted), animated: false });
+            scrollTo(scrollRef, Math.max(0, wanted));
         }
     }, [day]);
 
@@ -55,7 +56,7 @@ export function useCardScroll(day: EpochDay): CardScroll {
             hold.current = null;
             offset.current = 0;
             setSlack(0);
-            scrollRef.current?.scrollTo({ y: 0, animated: false });
+            scrollTo(scrollRef, 0);
         },
         holdStrip() {
             const depth = distanceBetween(topRef.current, stripRef.current);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
-import { guardTap } from '@/stores/tapGuard';
+import { acceptPress } from '@/services/doubleTaps';
 import { styles } from './ModalLayer.styles';
 
 interface BackdropProps {
@@ -18,10 +18,7 @@ export default function Backdrop({ onPress }: BackdropProps): ReactElement {
             accessible={false}
             tabIndex={NO_TAB_INDEX}
             testID="backdrop"
-            onPress={({ nativeEvent }) => {
-                guardTap(nativeEvent);
-                onPress();
-            }}
+            onPress={(tap) => acceptPress(tap) && onPress()}
             style={styles.backdrop}
         />
     );

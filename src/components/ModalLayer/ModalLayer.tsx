@@ -7,7 +7,6 @@ import {
 } from 'react';
 import { Modal, Platform, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import DoubleTapGuard from '@/components/DoubleTapGuard/DoubleTapGuard';
 import { layout } from '@/tokens';
 import UnmountWatch from './UnmountWatch';
 
@@ -32,9 +31,9 @@ export default function ModalLayer({
     children,
 }: ModalLayerProps): ReactElement {
     // A Modal drops its content when it has gone. Android has no onDismiss, and a browser's comes
-    // late enough for a tap to get in first.
+    // late enough for a tap to get in first. StrictMode also tries an unmount while it is visible.
     const [goneCount, countGone] = useReducer((count) => count + 1, 0);
-    const reportHidden = useEffectEvent(() => onHidden?.());
+    const reportHidden = useEffectEvent(() => !visible && onHidden?.());
     useLayoutEffect(() => {
         if (goneCount > 0) {
             reportHidden();
@@ -64,7 +63,6 @@ export default function ModalLayer({
             {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
             <GestureHandlerRootView style={layout.root} {...nativeDialog}>
                 {children}
-                <DoubleTapGuard />
                 <UnmountWatch onUnmount={countGone} />
             </GestureHandlerRootView>
         </Modal>

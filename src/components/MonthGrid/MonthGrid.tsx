@@ -51,7 +51,9 @@ export default function MonthGrid({
         phaseAngleDeg,
     }));
 
-    // Where the grid has to scroll, today's week is in view at first, on a return and in a new layout.
+    // A month starts from its top, but today's week is in view at first, on a return and in a new layout.
+    const showTop = useEffectEvent(() => showDownTo(0));
+    useEffect(() => showTop(), [year, month]);
     const showToday = useEffectEvent(() => {
         if (days.includes(today)) {
             const weekCount = Math.floor((blanks + today - days[0]) / 7) + 1;

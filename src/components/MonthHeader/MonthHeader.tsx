@@ -40,6 +40,7 @@ export default function MonthHeader({
             <View style={styles.row}>
                 <PillButton
                     quiet
+                    repeatable
                     text="Today"
                     label="Go to today"
                     onPress={onToday}

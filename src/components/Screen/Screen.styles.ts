@@ -15,4 +15,5 @@ export const styles = StyleSheet.create({
     },
     title: { flexShrink: 1, marginRight: 'auto' },
     content: { flexGrow: 1, gap: spacing.gap, padding: spacing.edge, paddingTop: spacing.tight },
+    inert: { pointerEvents: 'none' },
 });

@@ -11,6 +11,8 @@ interface ScreenProps {
     actions?: ReactNode;
     /** With no control inside to move to, a keyboard needs to reach the scrolling area itself. */
     hasNoControls?: boolean;
+    /** The children take none, though they still scroll. */
+    takesNoTouch?: boolean;
     /** For the view that scrolls the children. */
     scrolling?: ScrollViewProps & { ref: Ref<ScrollView> };
     children: ReactNode;
@@ -20,6 +22,7 @@ export default function Screen({
     title,
     actions,
     hasNoControls,
+    takesNoTouch,
     scrolling,
     children,
 }: ScreenProps): ReactElement {
@@ -48,7 +51,11 @@ export default function Screen({
             <ScrollView
                 {...scrolling}
                 tabIndex={hasNoControls ? 0 : undefined}
-                contentContainerStyle={[layout.column, styles.content]}
+                contentContainerStyle={[
+                    layout.column,
+                    styles.content,
+                    takesNoTouch && styles.inert,
+                ]}
             >
                 {children}
             </ScrollView>

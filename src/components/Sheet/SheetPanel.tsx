@@ -79,6 +79,7 @@ export default function SheetPanel({
         <View
             style={[
                 styles.window,
+                !isOpen && styles.closing,
                 {
                     paddingTop: insets.top + sizes.target,
                     paddingLeft: insets.left,
@@ -91,13 +92,7 @@ export default function SheetPanel({
             </Animated.View>
             <Animated.View
                 testID={testID}
-                style={[
-                    layout.column,
-                    styles.panel,
-                    { height },
-                    !isOpen && styles.closing,
-                    sliding,
-                ]}
+                style={[layout.column, styles.panel, { height }, sliding]}
             >
                 <GestureDetector gesture={gestures.header}>
                     <View collapsable={false} style={styles.header}>

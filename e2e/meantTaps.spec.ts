@@ -1,0 +1,99 @@
+// What the rule on double taps must let through.
+import { centreOf, expect, test } from './app';
+
+test.use({ isMobile: true });
+
+test.beforeEach(async ({ app }) => {
+    await app.launch({ now: '2027-01-13T12:00Z' });
+    await app.goTo('Calendar');
+});
+
+test('a run of taps on the dimmed Next month closes the card, and all but one page on', async ({
+    app,
+}) => {
+    const arrow = await centreOf(app.button('Next month'));
+    await app.openCard('2027-01-13');
+    await app.tapInTurn(Array(13).fill(arrow), 250);
+    await app.expectCardClosed();
+    await expect(app.heading).toHaveText('December 2027');
+});
+
+test('after the right end of Today, every tap on Previous month counts', async ({ app }) => {
+    const today = (await app.button('Go to today').boundingBox())!;
+    const arrow = await centreOf(app.button('Previous month'));
+    const rightEnd = { x: today.x + today.width - 2, y: arrow.y };
+    // Only a test if the two are near enough to pass for a double tap.
+    expect(arrow.x - rightEnd.x).toBeLessThan(30);
+    await app.tapInTurn([rightEnd, ...Array(4).fill(arrow)], 250);
+    await expect(app.heading).toHaveText('September 2026');
+});
+
+test('a scroll from Show six months works straight after its tap', async ({ app, page }) => {
+    await app.openCard('2027-01-13');
+    const at = await centreOf(app.button(/Show six months/));
+    await page.touchscreen.tap(at.x, at.y);
+    await page.waitForTimeout(200);
+    await app.drag(at, { x: 0, y: -200 });
+    await expect
+        .poll(() => app.id('day-card-scroll').evaluate((area) => area.scrollTop))
+        .toBeGreaterThan(100);
+});
+
+test('a swipe from a row works straight after its tap', async ({ app, page }) => {
+    await app.openCard('2027-01-13');
+    const at = await centreOf(app.id('spring-tide').first());
+    await page.touchscreen.tap(at.x, at.y);
+    await page.waitForTimeout(200);
+    await app.drag(at, { x: -120, y: 0 });
+    await app.expectCardOn('2027-01-24');
+});
+
+test('a tap on Close never widens the page', async ({ app, page }) => {
+    await app.openCard('2027-01-13');
+    await page.evaluate(`window.widths = new Set();
+        (function measure() {
+            widths.add(innerWidth).add(document.documentElement.scrollWidth);
+            requestAnimationFrame(measure);
+        })()`);
+    await app.button('Close').tap();
+    await app.expectCardClosed();
+    await app.pause();
+    expect(await page.evaluate('[...widths]')).toEqual([390]);
+});
+
+test('a double tap on the Calendar tab comes back to the month that was left', async ({
+    app,
+    page,
+}) => {
+    await app.doubleTap(app.button('Next month'));
+    await app.goTo('Quiz');
+    await app.doubleTap(page.getByRole('tab', { name: 'Calendar' }));
+    await expect(app.heading).toHaveText('March 2027');
+});
+
+test('a key counts straight after a tap on the same button, and after itself', async ({
+    app,
+    page,
+}) => {
+    await app.openCard('2027-01-13');
+    await app.button(/Show six months/).tap();
+    await page.keyboard.press('Enter');
+    await expect(app.id('spring-tide')).toHaveCount(2);
+    await page.keyboard.press('Enter');
+    await expect(app.button(/Show fewer/)).toBeAttached();
+});
+
+test('after Change the slider takes a key at once, and a touch after half a second', async ({
+    app,
+    page,
+}) => {
+    await app.openCard('2027-01-13');
+    await app.text('Change').tap();
+    await page.waitForFunction(() => document.activeElement?.ariaLabel === 'Latitude');
+    await page.keyboard.press('ArrowRight');
+    await expect(app.text('1° N')).toBeVisible();
+    await page.waitForTimeout(500);
+    const { x, y } = (await app.field('Latitude').boundingBox())!;
+    await page.touchscreen.tap(x + 2, y + 22);
+    await expect(app.text('90° S')).toBeVisible();
+});
