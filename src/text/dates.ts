@@ -3,8 +3,8 @@ import { localDayOf, localFieldsOf, nearestMinuteOf, UTC } from '@/calendar/loca
 import type { EpochDay, LocalClock } from '@/types/calendar';
 import { type DateFormat, dateFormat } from './dateFormats';
 import { firstFormThatFits } from './fitting';
+import { shortWeekday } from './weekdays';
 
-const WEEKDAY = dateFormat({ weekday: 'short' });
 const DAY = { day: 'numeric', month: 'short' } as const;
 const BARE_DAY = dateFormat(DAY);
 const NEAR_DAY = dateFormat({ ...DAY, weekday: 'short' });
@@ -49,7 +49,7 @@ function amidEnglish(text: string): string {
 
 /** "Fri", ready to stand in an English sentence. */
 export function weekdayText(day: EpochDay): string {
-    return amidEnglish(WEEKDAY(day));
+    return amidEnglish(shortWeekday(day));
 }
 
 /** "Fri 22 Jan" and "22 Jan", ready to stand in an English sentence. */

@@ -2,7 +2,9 @@ import { dayOfDate } from '@/calendar/days';
 import { type DateFormat, dateFormat } from './dateFormats';
 
 const A_MONDAY = dayOfDate(2024, 1, 1);
-const FORMS = [dateFormat({ weekday: 'short' }), dateFormat({ weekday: 'narrow' })];
+
+export const shortWeekday = dateFormat({ weekday: 'short' });
+const narrowWeekday = dateFormat({ weekday: 'narrow' });
 
 /** The most letters that fit a seventh of a phone's width. */
 const COLUMN_LETTERS = 4;
@@ -20,7 +22,7 @@ function namesOf(name: DateFormat): string[] {
 }
 
 function listHeadings(): WeekdayHeadings {
-    const [short, narrow] = FORMS.map(namesOf);
+    const [short, narrow] = [shortWeekday, narrowWeekday].map(namesOf);
     const fits = short.every((name) => name.length <= COLUMN_LETTERS);
     // A language with no initials of its own, such as Urdu or Swahili, is given English ones by Intl.
     const hasOwnInitials = narrow.join('') !== 'MTWTFSS';

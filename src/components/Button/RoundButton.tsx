@@ -2,14 +2,11 @@ import type { ReactElement } from 'react';
 import Icon, { type IconName } from '@/components/Icon/Icon';
 import { colors } from '@/tokens';
 import { styles } from './Button.styles';
-import Tappable from './Tappable';
+import Tappable, { type TappableProps } from './Tappable';
 
-interface RoundButtonProps {
+interface RoundButtonProps extends Omit<TappableProps, 'style'> {
     icon: IconName;
     label: string;
-    onPress: () => void;
-    disabled?: boolean;
-    repeatable?: boolean;
     /** Grey rather than the accent. */
     quiet?: boolean;
 }
@@ -17,18 +14,16 @@ interface RoundButtonProps {
 export default function RoundButton({
     icon,
     label,
-    onPress,
-    disabled = false,
-    repeatable,
-    quiet = false,
+    disabled,
+    quiet,
+    ...props
 }: RoundButtonProps): ReactElement {
     const isGrey = quiet || disabled;
     return (
         <Tappable
+            {...props}
             aria-label={label}
             disabled={disabled}
-            repeatable={repeatable}
-            onPress={onPress}
             style={[styles.round, isGrey && styles.grey, disabled && styles.disabled]}
         >
             <Icon name={icon} color={isGrey ? colors.text : colors.onAccent} />

@@ -22,25 +22,17 @@ interface PhaseRowProps extends ComingPhase {
 export default function PhaseRow({
     kind,
     instantUtc,
-    day,
     clock,
     knownYear,
     hemisphere,
     isStacked,
-    isFirst,
-    onChoose,
+    ...row
 }: PhaseRowProps): ReactElement {
     const name = nameOfEvent(kind);
     const { day: localDay, time } = localMomentOf(instantUtc, clock);
     const date = nearbyDaysText([localDay], knownYear);
     return (
-        <DayRow
-            testID="phase-row"
-            label={`${name}, ${date}, ${time} your time`}
-            day={day}
-            isFirst={isFirst}
-            onChoose={onChoose}
-        >
+        <DayRow {...row} testID="phase-row" label={`${name}, ${date}, ${time} your time`}>
             <MoonDisc
                 phaseAngleDeg={standardAngleOf(name)}
                 hemisphere={hemisphere}

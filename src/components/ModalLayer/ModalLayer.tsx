@@ -33,12 +33,8 @@ export default function ModalLayer({
     // A Modal drops its content when it has gone. Android has no onDismiss, and a browser's comes
     // late enough for a tap to get in first. StrictMode also tries an unmount while it is visible.
     const [goneCount, countGone] = useReducer((count) => count + 1, 0);
-    const reportHidden = useEffectEvent(() => !visible && onHidden?.());
-    useLayoutEffect(() => {
-        if (goneCount > 0) {
-            reportHidden();
-        }
-    }, [goneCount]);
+    const reportHidden = useEffectEvent(() => goneCount > 0 && !visible && onHidden?.());
+    useLayoutEffect(() => void reportHidden(), [goneCount]);
 
     // In a browser the Modal itself is the dialog. On a phone it ignores these props.
     const nativeDialog = Platform.select<ViewProps>({

@@ -19,7 +19,6 @@ export default function Sheet({
     preferredHeight,
     onShow,
     onHidden,
-    onRequestClose,
     ...panel
 }: SheetProps): ReactElement {
     const window = useWindowDimensions();
@@ -36,16 +35,11 @@ export default function Sheet({
         <ModalLayer
             visible={isVisible}
             label={label}
-            onRequestClose={onRequestClose}
+            onRequestClose={panel.onRequestClose}
             onShow={onShow}
             onHidden={onHidden}
         >
-            <SheetPanel
-                {...panel}
-                onRequestClose={onRequestClose}
-                height={height}
-                onSlidOut={() => setVisible(false)}
-            />
+            <SheetPanel {...panel} height={height} onSlidOut={() => setVisible(false)} />
         </ModalLayer>
     );
 }
