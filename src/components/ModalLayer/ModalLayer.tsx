@@ -30,8 +30,11 @@ export default function ModalLayer({
     onHidden,
     children,
 }: ModalLayerProps): ReactElement {
+    // StrictMode tries an unmount while it is visible, after which a browser's Modal must render again.
+    'use no memo';
+
     // A Modal drops its content when it has gone. Android has no onDismiss, and a browser's comes
-    // late enough for a tap to get in first. StrictMode also tries an unmount while it is visible.
+    // late enough for a tap to get in first.
     const [goneCount, countGone] = useReducer((count) => count + 1, 0);
     const reportHidden = useEffectEvent(() => goneCount > 0 && !visible && onHidden?.());
     useLayoutEffect(() => void reportHidden(), [goneCount]);
