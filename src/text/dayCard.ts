@@ -80,8 +80,8 @@ export function spokenTideText({ day, coefficient, band, isBiggest }: TideDay): 
 export function explanationOf(skyPercent: number): string[] {
     return [
         'The coefficient is a rough score for tide strength. If your safety depends on the tide, use local tide tables.',
-        '“Spring” is not the season: it means higher high water and lower low water. “Neap” is the opposite.',
-        'Some coasts differ, but underlined days usually catch the fortnight’s biggest tide. They say little where there is one tide a day.',
+        '“Spring” isn’t the season: it means higher high water and lower low water. “Neap” is the opposite.',
+        'The underlined days usually catch the fortnight’s biggest tide, but some coasts differ. The underline says little where there’s one tide a day.',
         'The score is 70% sun–moon alignment, 30% the moon’s nearness. It ignores equinoxes, and isn’t France’s official scale.',
         `Percent lit follows the average lunar month. In the sky at the time above: ${skyPercent}% lit.`,
     ];

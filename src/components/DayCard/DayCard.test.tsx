@@ -225,10 +225,10 @@ test('the explanation starts folded, and opens with the meaning and the safety s
     const [explanation] = /How this is worked out.*/.exec(plain(app.textOf(card())))!;
     expect(explanation).toMatch(/worked out The coefficient [^.]+\. If your safety/);
     expect(explanation).toMatch(
-        /“Spring” is not the season.* higher high water and lower low water/,
+        /“Spring” isn’t the season.* higher high water and lower low water/,
     );
     expect(explanation).toMatch(
-        /Some coasts differ, .*underlined days usually .* say little where there is one tide a day/,
+        /underlined days usually .* some coasts differ.* says little where there’s one tide a day/,
     );
     expect(explanation.split(' ').length).toBeLessThan(100);
 });
