@@ -268,41 +268,31 @@ test.describe('scrolled down', () => {
     }
 });
 
-test('at the top of a tall card with large text, the strip stays under the finger', async ({
-    app,
-    page,
-}) => {
-    await page.setViewportSize({ width: 320, height: 1100 });
-    await app.launchAtCard('2027-08-09');
-    await app.scaleText(1.5);
-    await page.waitForTimeout(300);
-    const stripTop = async () => Math.round((await app.id('tide-strip').boundingBox())!.y);
-    const before = await stripTop();
-    const { x, y } = await centreOf(app.button(/^Coefficient/).nth(4));
-    for (let day = 10; day <= 20; day++) {
-        await page.touchscreen.tap(x, y);
-        await app.expectCardOn(`2027-08-${day}`);
-        await expect.poll(stripTop).toBe(before);
-    }
-});
-
-test('with slightly larger text, the strip stays under the finger as a full moon’s notes go', async ({
-    app,
-    page,
-}) => {
-    // The card is at its top, so it cannot scroll to make up for the three lines.
-    await page.setViewportSize({ width: 360, height: 800 });
-    await app.launchAtCard('2027-01-22');
-    await app.scaleText(1.15);
-    await page.waitForTimeout(300);
-    const stripTop = async () => Math.round((await app.id('tide-strip').boundingBox())!.y);
-    const before = await stripTop();
-    for (const day of ['Sun 24', 'Fri 22']) {
-        await app.button(new RegExp(`, ${day},`)).tap();
-        await app.expectCardOn(`2027-01-${day.slice(4)}`);
-        await expect.poll(stripTop).toBe(before);
-    }
-});
+// At its top the card cannot scroll to make up for the lines that go with a full moon's notes.
+for (const [width, height, scale] of [
+    [320, 1100, 1.5],
+    [320, 800, 1.15],
+    [360, 800, 1.3],
+    [390, 844, 1.5],
+]) {
+    test(`unscrolled at ${width}×${height} with text at ${scale}×, the strip stays under the finger`, async ({
+        app,
+        page,
+    }) => {
+        await page.setViewportSize({ width, height });
+        await app.launchAtCard('2027-01-22');
+        await app.scaleText(scale);
+        await page.waitForTimeout(300);
+        const stripTop = async () => Math.round((await app.id('tide-strip').boundingBox())!.y);
+        const before = await stripTop();
+        const { x, y } = await centreOf(app.button(/^Coefficient/).nth(4));
+        for (let day = 23; day <= 39; day++) {
+            await page.touchscreen.tap(x, y);
+            await app.expectCardOn(new Date(Date.UTC(2027, 0, day)).toISOString().slice(0, 10));
+            await expect.poll(stripTop).toBe(before);
+        }
+    });
+}
 
 test('at 320 wide the longest shore line takes one line', async ({ app, page }) => {
     await page.setViewportSize({ width: 320, height: 568 });
