@@ -19,6 +19,6 @@ export function useScrollIntoView(): ScrollIntoView {
             onLayout: ({ nativeEvent: { layout } }) =>
                 layout.height > 0 && setHeight(layout.height),
         },
-        showDownTo: (depth) => scrollTo(ref, Math.max(0, depth - height)),
+        showDownTo: (depth) => scrollTo(ref, depth - height),
     };
 }

@@ -7,7 +7,7 @@ export function scrollTo(
     y: number,
     animated: boolean = false,
 ): void {
-    const scroll = (): void => view.current?.scrollTo({ y, animated });
+    const scroll = (): void => view.current?.scrollTo({ y: Math.max(0, y), animated });
     scroll();
     if (y > 0) {
         setTimeout(scroll);

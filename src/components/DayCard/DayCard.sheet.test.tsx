@@ -273,6 +273,14 @@ describe('a double tap', () => {
         expect(screen.queryByTestId('day-card')).toBeNull();
     });
 
+    test('is not begun by a tap that the closing card swallows', async () => {
+        await app.press('Close');
+        await app.tap(backdrop(), { gapMs: 100, x: 300 });
+        await app.finishClosing(200);
+        await app.tap(app.button('Next month'), { gapMs: 200, x: 300 });
+        expect(app.monthTitle()).toBe('February 2027');
+    });
+
     const [ONCE, TWICE] = ['Monday 8 February 2027', 'Sunday 21 February 2027'];
     test.each([
         [{ gapMs: 349 }, ONCE],

@@ -23,21 +23,16 @@ export default function TideStripDay({
     isChosen,
     isWide,
     onChoose,
-    day,
-    coefficient,
-    band,
-    isBiggest,
+    ...tide
 }: TideStripDayProps): ReactElement {
+    const { day, coefficient, isBiggest } = tide;
     const inRange = isDayInRange(day);
     const height = SHORTEST_BAR + (TALLEST_BAR - SHORTEST_BAR) * shareOfScale(coefficient);
     const emphasis = isChosen && styles.chosenText;
     return (
         <Tappable
             repeatable
-            aria-label={
-                spokenTideText({ day, coefficient, band, isBiggest }) +
-                (isChosen ? ', selected' : '')
-            }
+            aria-label={spokenTideText(tide) + (isChosen ? ', selected' : '')}
             disabled={!inRange}
             onPress={() => onChoose(day)}
             style={[

@@ -40,7 +40,7 @@ export function useCardScroll(day: EpochDay): CardScroll {
         if (shift) {
             const wanted = held.offset - held.slack + shift;
             setSlack(Math.max(0, -wanted));
-            scrollTo(scrollRef, Math.max(0, wanted));
+            scrollTo(scrollRef, wanted);
         }
     }, [day]);
 

@@ -5,10 +5,9 @@ import {
     useLayoutEffect,
     useReducer,
 } from 'react';
-import { Modal, Platform, type ViewProps } from 'react-native';
+import { Modal, Platform, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '@/tokens';
-import UnmountWatch from './UnmountWatch';
 
 interface ModalLayerProps {
     visible: boolean;
@@ -35,9 +34,9 @@ export default function ModalLayer({
 
     // A Modal drops its content when it has gone. Android has no onDismiss, and a browser's comes
     // late enough for a tap to get in first.
-    const [goneCount, countGone] = useReducer((count) => count + 1, 0);
-    const reportHidden = useEffectEvent(() => goneCount > 0 && !visible && onHidden?.());
-    useLayoutEffect(() => void reportHidden(), [goneCount]);
+    const [mountChanges, countMountChange] = useReducer((count) => count + 1, 0);
+    const reportIfGone = useEffectEvent(() => mountChanges > 0 && !visible && onHidden?.());
+    useLayoutEffect(() => void reportIfGone(), [mountChanges]);
 
     // In a browser the Modal itself is the dialog. On a phone it ignores these props.
     const nativeDialog = Platform.select<ViewProps>({
@@ -62,7 +61,7 @@ export default function ModalLayer({
             {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
             <GestureHandlerRootView style={layout.root} {...nativeDialog}>
                 {children}
-                <UnmountWatch onUnmount={countGone} />
+                <View ref={countMountChange} />
             </GestureHandlerRootView>
         </Modal>
     );

@@ -77,6 +77,7 @@ export default function SheetPanel({
 
     return (
         <View
+            collapsable={false}
             style={[
                 styles.window,
                 !isOpen && styles.closing,
