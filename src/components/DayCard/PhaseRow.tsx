@@ -22,17 +22,25 @@ interface PhaseRowProps extends ComingPhase {
 export default function PhaseRow({
     kind,
     instantUtc,
+    day,
     clock,
     knownYear,
     hemisphere,
     isStacked,
-    ...row
+    isFirst,
+    onChoose,
 }: PhaseRowProps): ReactElement {
     const name = nameOfEvent(kind);
     const { day: localDay, time } = localMomentOf(instantUtc, clock);
     const date = nearbyDaysText([localDay], knownYear);
     return (
-        <DayRow {...row} testID="phase-row" label={`${name}, ${date}, ${time} your time`}>
+        <DayRow
+            testID="phase-row"
+            label={`${name}, ${date}, ${time} your time`}
+            day={day}
+            isFirst={isFirst}
+            onChoose={onChoose}
+        >
             <MoonDisc
                 phaseAngleDeg={standardAngleOf(name)}
                 hemisphere={hemisphere}

@@ -22,17 +22,19 @@ export default function SpringTideRow({
     lastDay,
     coefficient,
     knownYear,
+    isFirst,
     isHighest,
     isStacked,
-    ...row
+    onChoose,
 }: SpringTideRowProps): ReactElement {
     const days = nearbyDaysText([firstDay, lastDay], knownYear);
     return (
         <DayRow
-            {...row}
             testID="spring-tide"
             label={`Biggest tides likely ${days}, ${isHighest ? 'highest, ' : ''}${coefficient} peak coefficient`}
             day={openingDayOf(firstDay, lastDay)}
+            isFirst={isFirst}
+            onChoose={onChoose}
         >
             <View style={[layout.spread, styles.fill]}>
                 <Text style={[typography.strong, layout.shrink]}>

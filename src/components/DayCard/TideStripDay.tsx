@@ -23,16 +23,21 @@ export default function TideStripDay({
     isChosen,
     isWide,
     onChoose,
-    ...tide
+    day,
+    coefficient,
+    band,
+    isBiggest,
 }: TideStripDayProps): ReactElement {
-    const { day, coefficient, isBiggest } = tide;
     const inRange = isDayInRange(day);
     const height = SHORTEST_BAR + (TALLEST_BAR - SHORTEST_BAR) * shareOfScale(coefficient);
     const emphasis = isChosen && styles.chosenText;
     return (
         <Tappable
             repeatable
-            aria-label={spokenTideText(tide) + (isChosen ? ', selected' : '')}
+            aria-label={
+                spokenTideText({ day, coefficient, band, isBiggest }) +
+                (isChosen ? ', selected' : '')
+            }
             disabled={!inRange}
             onPress={() => onChoose(day)}
             style={[
