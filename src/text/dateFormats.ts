@@ -21,10 +21,7 @@ function makeFormatters(): Intl.DateTimeFormat[] {
     return forms.map((fields) => new Intl.DateTimeFormat(locale, { ...GREGORIAN, ...fields }));
 }
 
-/**
- * Call it as a module loads. All formatters are made together, when the first is used, so that a
- * later change of the device's language reaches none of them.
- */
+/** Call it as a module loads. All are made at the first use of one, so that they share one language. */
 export function dateFormat(fields: Intl.DateTimeFormatOptions): DateFormat {
     const place = forms.push(fields) - 1;
     formatters = null;

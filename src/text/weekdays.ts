@@ -1,7 +1,8 @@
 import { dayOfDate } from '@/calendar/days';
-import { type DateFormat, dateFormat } from './dateFormats';
+import { dateFormat } from './dateFormats';
 
-const A_MONDAY = dayOfDate(2024, 1, 1);
+/** From a Monday. */
+const A_WEEK = [1, 2, 3, 4, 5, 6, 7].map((day) => dayOfDate(2024, 1, day));
 
 export const shortWeekday = dateFormat({ weekday: 'short' });
 const narrowWeekday = dateFormat({ weekday: 'narrow' });
@@ -17,12 +18,8 @@ interface WeekdayHeadings {
     initials: string[];
 }
 
-function namesOf(name: DateFormat): string[] {
-    return Array.from({ length: 7 }, (_, place) => name(A_MONDAY + place));
-}
-
 function listHeadings(): WeekdayHeadings {
-    const [short, narrow] = [shortWeekday, narrowWeekday].map(namesOf);
+    const [short, narrow] = [A_WEEK.map(shortWeekday), A_WEEK.map(narrowWeekday)];
     const fits = short.every((name) => name.length <= COLUMN_LETTERS);
     // A language with no initials of its own, such as Urdu or Swahili, is given English ones by Intl.
     const hasOwnInitials = narrow.join('') !== 'MTWTFSS';

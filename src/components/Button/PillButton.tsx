@@ -16,7 +16,7 @@ export default function PillButton({
     text,
     label,
     disabled,
-    quiet = false,
+    quiet,
     style,
     ...props
 }: PillButtonProps): ReactElement {
