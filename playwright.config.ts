@@ -31,11 +31,11 @@ export default defineConfig({
     },
     webServer: [
         { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
-        // The benchmark builds release 1.1.0 here, to compare with.
-        ...(existsSync('build/1.1.0')
+        // The benchmark builds release 1.2.0 here, to compare with.
+        ...(existsSync('build/1.2.0')
             ? [
                   {
-                      command: `sirv build/1.1.0 --host 127.0.0.1 --port ${port + 1} --dev --quiet`,
+                      command: `sirv build/1.2.0 --host 127.0.0.1 --port ${port + 1} --dev --quiet`,
                       port: port + 1,
                   },
               ]
@@ -43,7 +43,7 @@ export default defineConfig({
     ],
     projects: [
         { name: 'checks', testDir: 'e2e' },
-        { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 1_800_000 },
+        { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 3_600_000 },
         { name: 'artwork', testDir: 'scripts', testMatch: 'artwork.ts' },
     ],
 });
