@@ -5,7 +5,7 @@ import { colors } from '@/tokens';
 import { styles } from './Button.styles';
 
 export interface TappableProps extends ViewProps {
-    onPress?: (tap: GestureResponderEvent) => void;
+    onPress: ((tap: GestureResponderEvent) => void) | undefined;
     disabled?: boolean;
     /** Meant to be tapped again and again, so the tap after one on it always counts. */
     repeatable?: boolean;
