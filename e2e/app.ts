@@ -62,6 +62,8 @@ export class App {
         return this.page.getByRole('main').getByRole('heading', { level: 1 });
     }
 
+    cardScrollTop = () => this.id('day-card-scroll').evaluate((area) => area.scrollTop);
+
     storedSettings = () =>
         this.page.evaluate(() => JSON.parse(localStorage.getItem('settings.json') ?? 'null'));
 

@@ -1,8 +1,8 @@
+import { DAY_MS } from '../test/oracle';
 import { seededRandom } from '../test/seededRandom';
 import { type App, centreOf, expect, test } from './app';
 
 const top = async (app: App) => (await app.card.boundingBox())!.y;
-const scrollTop = (app: App) => app.id('day-card-scroll').evaluate((area) => area.scrollTop);
 const onContent = (app: App) => centreOf(app.id('day-card-coefficient'));
 const onHeader = (app: App) => centreOf(app.id('day-card-date'));
 
@@ -54,10 +54,10 @@ test('dragging and scrolling do not fight', async ({ app, page }) => {
     const atRest = await top(app);
     const staysPut = { ms: 2000, beforeRelease: async () => expect(await top(app)).toBe(atRest) };
     await app.drag({ x: 160, y: 500 }, { x: 0, y: -200 }, staysPut);
-    await expect.poll(() => scrollTop(app)).toBeGreaterThan(90);
-    const scrolled = await scrollTop(app);
+    await expect.poll(app.cardScrollTop).toBeGreaterThan(90);
+    const scrolled = await app.cardScrollTop();
     await app.drag({ x: 160, y: 200 }, { x: 0, y: 80 }, staysPut);
-    await expect.poll(() => scrollTop(app)).toBeLessThan(scrolled - 40);
+    await expect.poll(app.cardScrollTop).toBeLessThan(scrolled - 40);
     await app.drag(await onHeader(app), { x: 0, y: 250 });
     await app.expectCardClosed();
 });
@@ -268,27 +268,30 @@ test.describe('scrolled down', () => {
     }
 });
 
-// At its top the card cannot scroll to make up for the lines that go with a full moon's notes.
-for (const [width, height, scale] of [
-    [320, 1100, 1.5],
-    [320, 800, 1.15],
-    [360, 800, 1.3],
-    [390, 844, 1.5],
-]) {
-    test(`unscrolled at ${width}×${height} with text at ${scale}×, the strip stays under the finger`, async ({
+// At its top the card cannot scroll to make up for the lines that go with a day's notes.
+for (const [width, height, scale, from] of [
+    [320, 1100, 1.5, '2027-08-09'],
+    [320, 1100, 1.5, '2027-01-22'],
+    [320, 800, 1.15, '2027-01-22'],
+    [360, 800, 1.3, '2027-01-22'],
+    [390, 844, 1.5, '2027-01-22'],
+] as const) {
+    test(`from ${from}, unscrolled at ${width}×${height} with text at ${scale}×, the strip stays under the finger`, async ({
         app,
         page,
     }) => {
         await page.setViewportSize({ width, height });
-        await app.launchAtCard('2027-01-22');
+        await app.launchAtCard(from);
         await app.scaleText(scale);
         await page.waitForTimeout(300);
         const stripTop = async () => Math.round((await app.id('tide-strip').boundingBox())!.y);
         const before = await stripTop();
         const { x, y } = await centreOf(app.button(/^Coefficient/).nth(4));
-        for (let day = 23; day <= 39; day++) {
+        for (let later = 1; later <= 17; later++) {
             await page.touchscreen.tap(x, y);
-            await app.expectCardOn(new Date(Date.UTC(2027, 0, day)).toISOString().slice(0, 10));
+            await app.expectCardOn(
+                new Date(Date.parse(from) + later * DAY_MS).toISOString().slice(0, 10),
+            );
             await expect.poll(stripTop).toBe(before);
         }
     });
@@ -317,7 +320,7 @@ for (const [change, make] of [
         await page.waitForTimeout(300);
         await make(app);
         await page.waitForTimeout(500);
-        expect(await scrollTop(app)).toBeGreaterThan(650);
+        expect(await app.cardScrollTop()).toBeGreaterThan(650);
     });
 }
 

@@ -34,9 +34,7 @@ test('a scroll from Show six months works straight after its tap', async ({ app,
     await page.touchscreen.tap(at.x, at.y);
     await page.waitForTimeout(200);
     await app.drag(at, { x: 0, y: -200 });
-    await expect
-        .poll(() => app.id('day-card-scroll').evaluate((area) => area.scrollTop))
-        .toBeGreaterThan(100);
+    await expect.poll(app.cardScrollTop).toBeGreaterThan(100);
 });
 
 test('a swipe from a row works straight after its tap', async ({ app, page }) => {
