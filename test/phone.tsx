@@ -2,7 +2,7 @@
 import datePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import timePickerModule from '@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState, Modal, Platform, StyleSheet, TextInput } from 'react-native';
+import { AccessibilityInfo, AppState, Modal, Platform, TextInput } from 'react-native';
 import App from '@/app/App';
 import { useQuiz } from '@/stores/quiz';
 import { useSettings } from '@/stores/settings';
@@ -10,6 +10,7 @@ import { useSnackbar } from '@/stores/snackbar';
 import { DEFAULTS, plain, QUIZ_ANSWERS } from './cases';
 import { disk } from './fakeFileSystem';
 import { presenter } from './fakeModal';
+import { isTouchable } from './fakeTouches';
 
 type Element = ReturnType<typeof screen.getByText>;
 
@@ -190,11 +191,7 @@ export async function slider(
 
 /** A tap on the track, which native code gets only if no view around the slider turns it away. */
 export async function tapSlider(latitude: number) {
-    for (let view = nativeSlider(); view; view = view.parent) {
-        const { style, contentContainerStyle } = view.props;
-        if (StyleSheet.flatten([style, contentContainerStyle]).pointerEvents === 'none') return;
-    }
-    await slideTo(latitude);
+    if (isTouchable(nativeSlider())) await slideTo(latitude);
 }
 
 export const startScroll = () => fireEvent(nativeSlider(), 'scrollBeginDrag');

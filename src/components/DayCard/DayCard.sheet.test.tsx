@@ -322,6 +322,18 @@ describe('a double tap', () => {
         expect(screen.getByText('50° N')).toBeOnTheScreen();
     });
 
+    test('on Change leaves Predict free to scroll while its slider is held', async () => {
+        await app.press(/change latitude/);
+        await app.finishClosing(150);
+        const scroller = fakeScroller(screen.UNSAFE_getAllByType(ScrollView).at(-1));
+        scroller.growBy(300);
+        await app.wait(50);
+        scroller.dragTo(120);
+        await app.tapSlider(50);
+        expect(scroller.offset).toBe(120);
+        expect(screen.getByText('34° S')).toBeOnTheScreen();
+    });
+
     test.each([
         ["Android's back button", () => act(async () => app.modal().props.onRequestClose())],
         ['TalkBack', async () => fireEvent.press(app.button('Close'), { nativeEvent: {} })],

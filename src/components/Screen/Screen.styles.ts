@@ -15,5 +15,6 @@ export const styles = StyleSheet.create({
     },
     title: { flexShrink: 1, marginRight: 'auto' },
     content: { flexGrow: 1, gap: spacing.gap, padding: spacing.edge, paddingTop: spacing.tight },
-    inert: { pointerEvents: 'none' },
+    // The content itself must take the touch, or iOS would not scroll.
+    inert: { pointerEvents: 'box-only' },
 });
