@@ -196,3 +196,40 @@ test.describe('on the night that London skips 01:00', () => {
         await expectMoment(app, '2027-03-28', '02:15', '2027-03-28 01:15');
     });
 });
+
+test.describe('on the night that Berlin skips 02:00', () => {
+    test.use({ timezoneId: 'Europe/Berlin' });
+
+    test.beforeEach(async ({ app }) => {
+        await launchAtPredict(app);
+        await app.field('Date').fill('2027-03-28');
+        await app.field('Time').fill('03:30');
+        await app.field('Time').press('ArrowDown');
+    });
+
+    test('the arrow keys step over the skip both ways, and a line says why', async ({
+        app,
+        page,
+    }) => {
+        await expectMoment(app, '2027-03-28', '01:30', '2027-03-28 00:30');
+        await expect(page.getByRole('alert')).toHaveText(
+            'The clock skips 02:30 that day, so this is 01:30',
+        );
+        await page.keyboard.press('ArrowUp');
+        await expectMoment(app, '2027-03-28', '03:30', '2027-03-28 01:30');
+    });
+
+    test('after a step down, a picked or typed time still resolves forward', async ({ app }) => {
+        await app.field('Time').fill('02:15');
+        await expectMoment(app, '2027-03-28', '03:15', '2027-03-28 01:15');
+        await app.field('Time').blur();
+        await app.field('Time').pressSequentially('0245\n');
+        await expectMoment(app, '2027-03-28', '03:45', '2027-03-28 01:45');
+    });
+
+    test('another date keeps the time that the step landed on', async ({ app, page }) => {
+        await app.field('Date').fill('2027-03-29');
+        await expectMoment(app, '2027-03-29', '01:30', '2027-03-28 23:30');
+        await expect(page.getByRole('alert')).toHaveCount(0);
+    });
+});

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { clock } from '@/services/clock';
-import { checkMoment, defaultMoment } from './futureMoment';
+import { checkMoment, defaultMoment, fieldsBeforeSkip } from './futureMoment';
 import { localFieldsOf } from './localTime';
 
 const at = (now: string | number) => ({ now: new Date(now), zone: clock.zone() });
@@ -120,6 +120,45 @@ test('any text gives a problem or a future moment in range, never an invalid Dat
         fc.property(fc.record({ date, time }), (fields) => {
             const { instant, problem } = checkMoment(fields, reading);
             return problem !== null || (instant > reading.now && instant < new Date('2101-01-01'));
+        }),
+    );
+});
+
+test.each([
+    ['Europe/Berlin', 'time', '2027-03-28 02:30', '2027-03-28 01:30'],
+    ['America/Santiago', 'time', '2027-09-05 00:30', '2027-09-04 23:30'],
+    // Skips of half an hour, of two hours, up to midnight and of a whole day.
+    ['Australia/Lord_Howe', 'time', '2027-10-03 02:29', '2027-10-03 01:59'],
+    ['Antarctica/Troll', 'time', '2027-03-28 02:30', '2027-03-28 00:30'],
+    ['America/Nuuk', 'date', '2027-03-27 23:30', '2027-03-27 22:30'],
+    ['Pacific/Apia', 'date', '2011-12-30 10:00', '2011-12-29 10:00'],
+    // A date that exists, a time that comes twice, and half an entry.
+    ['Europe/Berlin', 'date', '2027-03-28 02:30', null],
+    ['Europe/Berlin', 'time', '2027-10-31 02:30', null],
+    ['Europe/Berlin', 'time', '2027-03-28 ', null],
+])('in %s, a step down in the %s to %p is moved to %p', (zone, part, stepped, expected) => {
+    setTimeZone(zone);
+    const [date, time] = stepped.split(' ');
+    const landed = fieldsBeforeSkip({ date, time }, part, at('2011-01-01T00:00Z'));
+    expect(landed && `${landed.date} ${landed.time}`).toBe(expected);
+});
+
+test("in any year, a step down from Berlin's first hour of summer time goes back one real hour", () => {
+    setTimeZone('Europe/Berlin');
+    const reading = at('2027-01-06T09:30Z');
+    fc.assert(
+        fc.property(fc.integer({ min: 2027, max: 2100 }), fc.nat(59), (year, minute) => {
+            // The clocks go forward at 01:00 UTC on the last Sunday of March.
+            const sunday = 31 - new Date(Date.UTC(year, 2, 31)).getUTCDay();
+            const time = `02:${String(minute).padStart(2, '0')}`;
+            const landed = fieldsBeforeSkip(
+                { date: `${year}-03-${sunday}`, time },
+                'time',
+                reading,
+            );
+            expect(+checkMoment(landed, reading).instant).toBe(
+                Date.UTC(year, 2, sunday, 0, minute),
+            );
         }),
     );
 });

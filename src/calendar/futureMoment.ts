@@ -5,6 +5,7 @@ import {
     instantsAtWall,
     type LocalFields,
     localDayOf,
+    localFieldsOf,
     wallMsAt,
     wallMsOfFields,
 } from './localTime';
@@ -73,4 +74,21 @@ export function checkMoment(fields: LocalFields, { now, zone }: ClockReading): M
         return refuse('past');
     }
     return wallMs < FIRST_WALL_MS ? refuse('tooEarly') : { instant, problem: null };
+}
+
+/**
+ * Where a step down in one field lands if the clocks skip its new value, or else null. Resolving
+ * forward would undo the step, so it goes back by the length of the skip.
+ */
+export function fieldsBeforeSkip(
+    fields: LocalFields,
+    part: keyof LocalFields,
+    reading: ClockReading,
+): LocalFields | null {
+    const { instant } = checkMoment(fields, reading);
+    if (!instant || localFieldsOf(instant, reading.zone)[part] === fields[part]) {
+        return null;
+    }
+    const skipMs = wallMsAt(instant, reading.zone) - wallMsOfFields(fields);
+    return localFieldsOf(new Date(instant.getTime() - skipMs), reading.zone);
 }

@@ -8,9 +8,9 @@ export default function MomentFields({ fields, change, ...rest }: MomentFieldsPr
     // Typing stays here until it is finished, so that the prediction does not follow each key.
     const [typed, setTyped] = useState<LocalFields | null>(null);
 
-    function choose(part: keyof LocalFields, text: string): void {
+    function choose(part: keyof LocalFields, text: string, isStepDown?: boolean): void {
         setTyped(null);
-        change(part, text);
+        change(part, text, isStepDown);
     }
 
     return (
@@ -23,6 +23,7 @@ export default function MomentFields({ fields, change, ...rest }: MomentFieldsPr
                 <MomentInput
                     {...field}
                     fields={typed ?? fields}
+                    onStepDown={(text) => choose(field.part, text, true)}
                     onType={(text) => setTyped({ ...fields, [field.part]: text })}
                     onFinish={() => typed && choose(field.part, typed[field.part])}
                 />

@@ -7,6 +7,8 @@ import { pickerLimits } from './pickerOptions';
 interface MomentInputProps extends MomentPickerProps {
     /** A key has changed the field, and more may follow. */
     onType: (text: string) => void;
+    /** The Down key has changed the field. */
+    onStepDown: (text: string) => void;
     /** Enter was pressed, or the field was left. */
     onFinish: () => void;
 }
@@ -26,21 +28,32 @@ const FIELD: CSSProperties = {
 
 /** A browser's own date or time field. */
 export default function MomentInput(props: MomentInputProps): ReactElement {
-    const { part, label, fields, reading, onChoose, onType, onFinish } = props;
+    const { part, label, fields, reading, onChoose, onType, onStepDown, onFinish } = props;
     const { minimumDate, maximumDate } = pickerLimits(part, reading);
-    // A browser reports a whole date after every digit, most of them dates that nobody chose. Any
-    // other change, by an arrow key or the pop-up, is a choice.
-    const isTypingKeyDown = useRef(false);
+    const heldKey = useRef('');
 
-    function pressKey({ key }: KeyboardEvent): void {
-        isTypingKeyDown.current = /^(\S|Backspace|Delete)$/.test(key);
+    function pressKey({ key, altKey }: KeyboardEvent): void {
+        // Alt and Down open the pop-up, which takes the key's release.
+        heldKey.current = altKey && key === 'ArrowDown' ? '' : key;
         if (key === 'Enter') {
             onFinish();
         }
     }
 
     function releaseKey(): void {
-        isTypingKeyDown.current = false;
+        heldKey.current = '';
+    }
+
+    // A browser reports a whole date after every digit, most of them dates that nobody chose. Any
+    // other change, by an arrow key or the pop-up, is a choice.
+    function reportChange(text: string): void {
+        if (/^(\S|Backspace|Delete)$/.test(heldKey.current)) {
+            onType(text);
+        } else if (heldKey.current === 'ArrowDown') {
+            onStepDown(text);
+        } else {
+            onChoose(text);
+        }
     }
 
     return (
@@ -53,7 +66,7 @@ export default function MomentInput(props: MomentInputProps): ReactElement {
             onKeyDown={pressKey}
             onKeyUp={releaseKey}
             onFocus={releaseKey}
-            onChange={({ target }) => (isTypingKeyDown.current ? onType : onChoose)(target.value)}
+            onChange={({ target }) => reportChange(target.value)}
             onBlur={onFinish}
             style={FIELD}
         />
