@@ -126,12 +126,19 @@ export class App {
     async drag(
         from: Point,
         by: Point,
-        { ms = 500, steps = 10, restMs = 0, beforeRelease = async () => {}, end = 'touchEnd' } = {},
+        {
+            ms = 500,
+            steps = 10,
+            restMs = 0,
+            ease = (share: number) => share,
+            beforeRelease = async () => {},
+            end = 'touchEnd',
+        } = {},
     ) {
         const session = await this.page.context().newCDPSession(this.page);
         const start = Date.now();
         const touch = async (type, share: number) => {
-            const point = { x: from.x + by.x * share, y: from.y + by.y * share };
+            const point = { x: from.x + by.x * ease(share), y: from.y + by.y * ease(share) };
             const touchPoints = type === end ? [] : [point];
             // Given times set the speed, however busy the machine is.
             const timestamp = (start + (share && restMs) + ms * share) / 1000;

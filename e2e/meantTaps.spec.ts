@@ -95,3 +95,41 @@ test('after Change the slider takes a key at once, and a touch after half a seco
     await page.touchscreen.tap(x + 2, y + 22);
     await expect(app.text('90° S')).toBeVisible();
 });
+
+// From the time line, the first move that the page hears of is the one that leaves the header.
+const GATHERING_FLICK = { ms: 167, steps: 10, ease: (share: number) => share ** 2 };
+
+test('after a flick down from the time line, a tap on a tab counts', async ({ app, page }) => {
+    const quiz = await centreOf(page.getByRole('tab', { name: 'Quiz' }));
+    await app.openCard('2027-01-13');
+    await app.drag({ x: 170, y: 96 }, { x: 0, y: 250 }, GATHERING_FLICK);
+    await page.waitForTimeout(500);
+    await page.touchscreen.tap(quiz.x, quiz.y);
+    await expect(app.heading).toHaveText('Quiz');
+});
+
+test('after a flick up on the header, which moves nothing, a tap counts', async ({ app, page }) => {
+    await app.openCard('2027-01-13');
+    const next = await centreOf(app.button('Next day'));
+    await app.drag({ x: 170, y: 105 }, { x: 0, y: -100 }, { ms: 40, steps: 5 });
+    await page.waitForTimeout(200);
+    await page.touchscreen.tap(next.x, next.y);
+    await app.expectCardOn('2027-01-14');
+});
+
+test('a tap in the header counts though the finger slips', async ({ app }) => {
+    await app.openCard('2027-01-13');
+    await app.drag(await centreOf(app.button('Next day')), { x: 5, y: 6 }, { ms: 80, steps: 3 });
+    await app.expectCardOn('2027-01-14');
+});
+
+test('straight after Change, a drag from the slider scrolls Predict', async ({ app, page }) => {
+    await page.setViewportSize({ width: 360, height: 640 });
+    await app.openCard('2027-01-13');
+    await app.text('Change').tap();
+    await page.waitForFunction(() => document.activeElement?.ariaLabel === 'Latitude');
+    const { y } = await centreOf(app.field('Latitude'));
+    await app.drag({ x: 280, y }, { x: 0, y: -120 });
+    await expect.poll(async () => (await centreOf(app.field('Latitude'))).y).toBeLessThan(y - 50);
+    await expect(app.field('Latitude')).toHaveValue('0');
+});

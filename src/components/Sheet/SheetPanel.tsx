@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import Backdrop from '@/components/ModalLayer/Backdrop';
 import { useTiming } from '@/hooks/useTiming';
+import { noteUnscrollableTouch } from '@/services/presses';
 import { layout, sizes, spacing } from '@/tokens';
 import { styles } from './Sheet.styles';
 import { type SheetGestureHandlers, useSheetGestures } from './useSheetGestures';
@@ -96,7 +97,11 @@ export default function SheetPanel({
                 style={[layout.column, styles.panel, { height }, sliding]}
             >
                 <GestureDetector gesture={gestures.header}>
-                    <View collapsable={false} style={styles.header}>
+                    <View
+                        collapsable={false}
+                        onTouchStart={noteUnscrollableTouch}
+                        style={styles.header}
+                    >
                         <View style={styles.handle} />
                         {header}
                     </View>
