@@ -1,13 +1,8 @@
-import {
-    type ReactElement,
-    type ReactNode,
-    useEffectEvent,
-    useLayoutEffect,
-    useReducer,
-} from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, Platform, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { layout } from '@/tokens';
+import { useModalEnd } from './useModalEnd';
 
 interface ModalLayerProps {
     visible: boolean;
@@ -32,11 +27,7 @@ export default function ModalLayer({
     // StrictMode tries an unmount while it is visible, after which a browser's Modal must render again.
     'use no memo';
 
-    // A Modal drops its content when it has gone. Android has no onDismiss, and a browser's comes
-    // late enough for a tap to get in first.
-    const [mountChanges, countMountChange] = useReducer((count) => count + 1, 0);
-    const reportIfGone = useEffectEvent(() => mountChanges > 0 && !visible && onHidden?.());
-    useLayoutEffect(() => void reportIfGone(), [mountChanges]);
+    const endWatcherRef = useModalEnd(visible, onHidden);
 
     // In a browser the Modal itself is the dialog. On a phone it ignores these props.
     const nativeDialog = Platform.select<ViewProps>({
@@ -61,7 +52,7 @@ export default function ModalLayer({
             {/* On Android a Modal is a window of its own, which needs its own gesture root. */}
             <GestureHandlerRootView style={layout.root} {...nativeDialog}>
                 {children}
-                <View ref={countMountChange} />
+                <View ref={endWatcherRef} />
             </GestureHandlerRootView>
         </Modal>
     );
