@@ -31,6 +31,15 @@ test('a cell is a button that speaks its date, its phase and whether it is today
     });
 });
 
+test('the focus goes to the title when Go to month has gone, and not before it has opened', async () => {
+    await launchAtCalendar();
+    expect(app.lastFocused()).toBeUndefined();
+    await app.tap(screen.getByTestId('go-to-month'));
+    await app.press('Close');
+    await app.finishClosing();
+    expect(app.lastFocused().testID).toBe('go-to-month');
+});
+
 test('the arrows cross a year in both directions', async () => {
     await launchAtCalendar();
     await app.press('Previous month');
@@ -334,6 +343,14 @@ describe('where the grid scrolls', () => {
             await app.wait(50);
             expect(scroller.offset).toBe(0);
         }
+    });
+
+    test('Next month in the same task as Today still starts from the top', async () => {
+        fireEvent.press(app.button('Go to today'), { nativeEvent: {} });
+        expectTodayInView();
+        fireEvent.press(app.button('Next month'), { nativeEvent: {} });
+        await app.wait(50);
+        expect([app.monthTitle(), scroller.offset]).toEqual(['December 2026', 0]);
     });
 
     test('a card, or a passing minute, leaves the month where it was scrolled to', async () => {
