@@ -345,9 +345,26 @@ test.describe(() => {
         await app.launchAtCard('2026-09-22');
         await app.scaleText(2);
         await expect(app.id('day-card-date')).toHaveText('Sep 22');
-        await expect(app.id('day-card-time')).toHaveText('12:00 AM Wed');
+        await expect(app.id('day-card-time')).toHaveText('Moon at 12:00 AM Wed');
+        await expect(app.id('day-card-time')).toBeInViewport({ ratio: 1 });
         expect((await app.id('day-card-time').boundingBox())!.height).toBeLessThan(40);
+        const overflow = (line: Element) => line.scrollWidth - line.clientWidth;
+        expect(await app.id('day-card-time').evaluate(overflow)).toBe(0);
     });
+
+    for (const scale of [1.1, 1.25, 1.4]) {
+        test(`with text at ${scale}× the pager is as tall on every weekday`, async ({ app }) => {
+            await app.launchAtCard('2026-09-12');
+            await app.scaleText(scale);
+            await app.pause();
+            const tops = new Set<number>();
+            for (let day = 0; day < 7; day++) {
+                tops.add((await app.id('day-card-scroll').boundingBox())!.y);
+                await app.button('Next day').click();
+            }
+            expect(tops.size).toBe(1);
+        });
+    }
 });
 
 test('the hemisphere link reaches the slider, wherever Predict was left', async ({ app, page }) => {

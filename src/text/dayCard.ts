@@ -14,15 +14,17 @@ const EXACTLY: Record<PhaseEventKind, string> = {
     LastQuarter: 'Exact quarter',
 };
 
-/** When a day's figures hold, from the fullest wording to the shortest. */
+/** When a day's figures hold, from the usual wording to the one for the least room. */
 export function figuresTimeWordings(day: EpochDay, clock: LocalClock): string[] {
     const noon = noonOf(day);
-    if (clock.zone(noon.getTime()) === 0) {
-        return ['At 12:00 UTC', '12:00 UTC'];
-    }
     const local = localMomentOf(noon.toISOString(), clock);
     const time = local.day === day ? local.time : `${local.time} ${weekdayText(local.day)}`;
-    return [`At ${time} your time (12:00 UTC)`, `At ${time} your time`, time];
+    const fuller =
+        clock.zone(noon.getTime()) === 0
+            ? ['At 12:00 UTC']
+            : [`At ${time} your time (12:00 UTC)`, `At ${time} your time`];
+    // A bare time would pass for that of high water.
+    return [...fuller, `Moon at ${time}`];
 }
 
 /** What a note's line has left for a date on a narrow phone, in units of its type size. */
@@ -74,15 +76,4 @@ export function stripDayText(day: EpochDay): string {
 export function spokenTideText({ day, coefficient, band, isBiggest }: TideDay): string {
     const shown = `Coefficient ${coefficient}, ${stripDayText(day).replace('\n', ' ')}`;
     return `${shown}, ${band}${isBiggest ? ', biggest tides likely' : ''}, ${spokenDayText(day)}`;
-}
-
-/** bench/accuracy.ts measures how far the days can be trusted. */
-export function explanationOf(skyPercent: number): string[] {
-    return [
-        'The coefficient is a rough score for tide strength. If your safety depends on the tide, use local tide tables.',
-        '“Spring” isn’t the season: it means higher high water and lower low water. “Neap” is the opposite.',
-        'The underlined days usually catch the fortnight’s biggest tide, but some coasts differ. The underline says little where there’s one tide a day.',
-        'The score is 70% sun–moon alignment, 30% the moon’s nearness. It ignores equinoxes, and isn’t France’s official scale.',
-        `Percent lit follows the average lunar month. In the sky at the time above: ${skyPercent}% lit.`,
-    ];
 }

@@ -130,7 +130,11 @@ export default function DayCard({
             </View>
             <Deferred>
                 <PhaseList day={day} clock={clock} hemisphere={hemisphere} onChoose={jumpTo} />
-                <Explanation skyPercent={dayMoon.skyPercent} scrollRef={scrollRef} />
+                <Explanation
+                    phaseName={dayMoon.moon.phaseName}
+                    skyPercent={dayMoon.skyPercent}
+                    scrollRef={scrollRef}
+                />
             </Deferred>
         </Sheet>
     );

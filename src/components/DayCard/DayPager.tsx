@@ -19,8 +19,8 @@ interface DayPagerProps {
     onClose: () => void;
 }
 
-/** For a time and a weekday between the arrows. */
-const NEEDED_WIDTH = 105;
+/** For "Moon at 12:00 AM Wed" between the arrows, where it would wrap on some weekdays only. */
+const NEEDED_WIDTH = 135;
 
 export default function DayPager({
     day,
