@@ -9,7 +9,7 @@ const allowsNetwork = process.env.ALMANAC_DEV_NETWORK === '1';
 const config: ExpoConfig = {
     name: 'Lunar Tide Almanac',
     slug: 'lunar-tide-almanac',
-    version: '1.2.1',
+    version: '1.2.2',
     orientation: 'portrait',
     icon: './assets/icons/icon.png',
     ios: {

@@ -4,6 +4,14 @@ import { defineConfig } from '@playwright/test';
 
 const port = Number(process.env.ALMANAC_TEST_PORT ?? 4817);
 
+// bench/interactions.sh names the build to compare with, if there is one.
+const baseline = process.env.ALMANAC_BASELINE;
+
+const serve = (folder: string, port: number) => ({
+    command: `sirv ${folder} --host 127.0.0.1 --port ${port} --dev --quiet`,
+    port,
+});
+
 // Without either, Playwright uses the browser from `npx playwright install chromium`.
 const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -29,18 +37,7 @@ export default defineConfig({
         actionTimeout: 20_000,
         launchOptions: { executablePath, args: ['--disable-quic'] },
     },
-    webServer: [
-        { command: `sirv dist --host 127.0.0.1 --port ${port} --dev --quiet`, port },
-        // The benchmark builds release 1.2.0 here, to compare with.
-        ...(existsSync('build/1.2.0')
-            ? [
-                  {
-                      command: `sirv build/1.2.0 --host 127.0.0.1 --port ${port + 1} --dev --quiet`,
-                      port: port + 1,
-                  },
-              ]
-            : []),
-    ],
+    webServer: [serve('dist', port), ...(baseline ? [serve(baseline, port + 1)] : [])],
     projects: [
         { name: 'checks', testDir: 'e2e' },
         { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 3_600_000 },

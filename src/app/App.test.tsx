@@ -65,7 +65,7 @@ test.each([
     expect(screen.getByTestId('prediction-name')).toBeOnTheScreen();
 });
 
-test('a record stored by 1.0.0, 1.1.0 or 1.2.0 opens whole, and is left as it is', async () => {
+test('a record stored by any release since 1.0.0 opens whole, and is left as it is', async () => {
     const stored = '{"latitudeDeg":-34,"quizBest":8,"schemaVersion":1}';
     disk.put(stored);
     await app.launch();
